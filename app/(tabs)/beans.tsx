@@ -1,0 +1,1 @@
+export { BeansScreen as default } from '../../src/beans/BeansScreen';

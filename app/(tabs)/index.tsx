@@ -1,0 +1,1 @@
+export { BrewsScreen as default } from '../../src/brews/BrewsScreen';

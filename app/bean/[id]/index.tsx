@@ -1,0 +1,1 @@
+export { BeanDetail as default } from '../../../src/beans/BeanDetail';

@@ -1,0 +1,1 @@
+export { BeanEditor as default } from '../../src/beans/BeanEditor';

@@ -1,0 +1,1 @@
+export { BrewDetail as default } from '../../../src/brews/BrewDetail';

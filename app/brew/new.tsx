@@ -1,0 +1,1 @@
+export { BrewEditor as default } from '../../src/brews/BrewEditor';

@@ -1,0 +1,1 @@
+export { GearDetail as default } from '../../../src/gear/GearDetail';

@@ -1,0 +1,1 @@
+export { GearEditor as default } from '../../src/gear/GearEditor';

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { dayText, roastAgeText } from '../domain/dates';
+import type { Bean } from '../domain/records';
+import { amountText, joined } from '../domain/wording';
+import { t } from '../i18n';
+import { deleteBean } from '../store/deleteCommands';
+import { useAppDispatch, useAppSelector, useCupsOf, useRecord } from '../store/hooks';
+import { amend } from '../store/saveCommands';
+import { Fact } from '../ui/facts';
+import { Card, layout } from '../ui/layout';
+import { List } from '../ui/List';
+import { Text } from '../ui/Text';
+import { attempted } from '../ui/toast';
+import { cupSection } from '../widgets/cupRows';
+import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
+import { Absent, useParams } from '../widgets/opening';
+import { TasteCard } from '../widgets/TasteCard';
+
+export function BeanDetail() {
+  const bean = useRecord('beans', useParams().id);
+  return bean ? <BeanPage bean={bean} /> : <Absent />;
+}
+
+function BeanPage({ bean }: { bean: Bean }) {
+  const { id, roastDate, process, weightG } = bean;
+  const dispatch = useAppDispatch();
+  const cups = useCupsOf('bean', id);
+  const today = useAppSelector((state) => state.session.today);
+  const header = (
+    <>
+      <DetailTitle name={bean.name} caption={joined([bean.roaster, bean.origin])} />
+      <Card>
+        <Fact
+          label={t('field.roastDate')}
+          value={roastDate && joined([dayText(roastDate), roastAgeText(roastDate, today)])}
+        />
+        <Fact
+          label={t('field.process')}
+          value={joined([process && t(`process.${process}`), bean.processOther])}
+        />
+        <Fact label={t('field.weight')} value={weightG === null ? null : amountText(weightG, t('unit.g'))} />
+        <Fact label={t('field.purchasedFrom')} value={bean.purchasedFrom} />
+        <Fact label={t('field.flavourNotes')} value={bean.flavourNotes} />
+        <View style={layout.row}>
+          <Text variant="title" aria-hidden style={layout.fill}>
+            {t('bean.markFinished')}
+          </Text>
+          <Switch
+            aria-label={t('bean.markFinished')}
+            value={bean.finished}
+            onValueChange={(finished) => void attempted(dispatch(amend('beans', bean, { finished })))}
+          />
+        </View>
+      </Card>
+      <TasteCard cups={cups} />
+    </>
+  );
+  return (
+    <DetailScreen
+      kind="bean"
+      home="/beans"
+      editor={{ pathname: '/bean/[id]/edit', params: { id } }}
+      consequence={cups && t('bean.deleteBody', { count: cups.length })}
+      deletion={deleteBean(id)}
+    >
+      <List header={header} sections={[cupSection(cups)]} />
+    </DetailScreen>
+  );
+}

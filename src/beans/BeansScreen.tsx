@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { roastAgeText } from '../domain/dates';
+import { joined } from '../domain/wording';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectBeans } from '../store/selectors';
+import { Button, RoundButton } from '../ui/Button';
+import { Input } from '../ui/Input';
+import { List, RowCard, section } from '../ui/List';
+import { Controls, TabScreen } from '../ui/Screen';
+import { Segments } from '../ui/Segments';
+import { EmptyState } from '../ui/states';
+import { beanSearch } from './search';
+
+const FILTERS = ['active', 'finished'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const addBean = () => router.navigate('/bean/new');
+
+export function BeansScreen() {
+  const hasBeans = useAppSelector((state) => selectBeans(state).length > 0);
+  const [filter, setFilter] = useState<Filter>('active');
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+
+  if (!hasBeans) {
+    return (
+      <TabScreen title={t('tab.beans')}>
+        <EmptyState icon="bean" title={t('bean.emptyTitle')} body={t('bean.emptyBody')}>
+          <Button icon="plus" label={t('action.addBean')} onPress={addBean} />
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen
+      title={t('tab.beans')}
+      action={<RoundButton icon="plus" label={t('action.addBean')} onPress={addBean} />}
+    >
+      <Controls>
+        <Input
+          kind="search"
+          label={t('field.search')}
+          placeholder={t('bean.searchHint')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <Segments
+          value={filter}
+          values={FILTERS}
+          labelOf={(value) => t(`bean.${value}`)}
+          onChange={setFilter}
+        />
+      </Controls>
+      <BeanList filter={filter} query={settledQuery} />
+    </TabScreen>
+  );
+}
+
+const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; query: string }) {
+  const beans = useAppSelector(selectBeans);
+  const today = useAppSelector((state) => state.session.today);
+  const search = useMemo(
+    () => beanSearch(beans.filter((bean) => bean.finished === (filter === 'finished'))),
+    [beans, filter],
+  );
+  const rows = section('bean', search(query), {
+    key: ({ id }) => id,
+    render: ({ id, name, roaster, origin, roastDate }) => (
+      <RowCard
+        icon="bean"
+        title={name}
+        lines={[joined([roaster, origin]), roastAgeText(roastDate, today)]}
+        onPress={() => router.navigate({ pathname: '/bean/[id]', params: { id } })}
+      />
+    ),
+  });
+  return (
+    <List
+      sections={[rows]}
+      showing={filter + query}
+      empty={t(query.trim() ? `bean.noMatch_${filter}` : `bean.none_${filter}`)}
+    />
+  );
+});

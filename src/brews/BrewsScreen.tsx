@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { dayHeading, dayOf } from '../domain/dates';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectNeedsAttention } from '../store/selectors';
+import { Button, RoundButton } from '../ui/Button';
+import { List, section } from '../ui/List';
+import { TabScreen } from '../ui/Screen';
+import { EmptyState, Notice } from '../ui/states';
+import { TimelineRow } from './TimelineRow';
+
+const logBrew = () => router.navigate('/brew/new');
+
+export function BrewsScreen() {
+  const cups = useAppSelector((state) => state.diary.timeline);
+  const today = useAppSelector((state) => state.session.today);
+  const attention = useAppSelector(selectNeedsAttention) && (
+    <Notice text={t('sync.attention')}>
+      <Button kind="plain" label={t('sync.openSettings')} onPress={() => router.navigate('/settings')} />
+    </Notice>
+  );
+
+  if (cups.length === 0) {
+    return (
+      <TabScreen title={t('tab.index')}>
+        <EmptyState icon="cup" title={t('brew.emptyTitle')} body={t('brew.emptyBody')}>
+          <Button icon="plus" label={t('action.logBrew')} onPress={logBrew} />
+          <Button kind="soft" label={t('action.addBean')} onPress={() => router.navigate('/bean/new')} />
+          {attention}
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+
+  const timeline = section('cup', cups, {
+    key: (cup) => cup.brew.id,
+    render: ({ brew }, index) => {
+      const day = dayOf(brew.brewedAt);
+      const newer = cups[index - 1];
+      const opensDay = !newer || dayOf(newer.brew.brewedAt) !== day;
+      return <TimelineRow brew={brew} newest={!newer} heading={opensDay ? dayHeading(day, today) : null} />;
+    },
+  });
+  return (
+    <TabScreen
+      title={t('tab.index')}
+      action={<RoundButton icon="plus" label={t('action.logBrew')} onPress={logBrew} />}
+    >
+      <List sections={[timeline]} header={attention} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clockText, momentText } from '../domain/dates';
+import type { Brew } from '../domain/records';
+import { t } from '../i18n';
+import { Chip } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { ListHeading, RowBody } from '../ui/List';
+import { Press } from '../ui/Press';
+import { Text } from '../ui/Text';
+import { color, growth, radius, size, space } from '../ui/theme';
+import { brewAgain, openBrew, useBrewNames } from '../widgets/cupRows';
+import { ScoreTag } from '../widgets/ScoreTag';
+
+type Props = { brew: Brew; heading: string | null; newest: boolean };
+
+export const TimelineRow = memo(function TimelineRow({ brew, heading, newest }: Props) {
+  const { beanName, recipeName, howMade } = useBrewNames(brew);
+  return (
+    <View testID="brew-row">
+      {heading && <ListHeading>{heading}</ListHeading>}
+      <View style={styles.row}>
+        <Text variant="small" maxFontSizeMultiplier={growth.bar} style={styles.clock}>
+          {clockText(brew.brewedAt)}
+        </Text>
+        <View style={styles.track}>
+          <View style={styles.spine} />
+          <View style={styles.dot} />
+        </View>
+        <View style={[layout.card, styles.card]}>
+          <Press
+            accessibilityHint={momentText(brew.brewedAt)}
+            onPress={() => openBrew(brew)}
+            style={styles.open}
+          >
+            <RowBody
+              title={beanName}
+              lines={[recipeName, howMade]}
+              trailing={<ScoreTag score={brew.overall} />}
+            />
+          </Press>
+          {newest && (
+            <View style={styles.again}>
+              <Chip icon="again" label={t('action.brewAgain')} onPress={() => brewAgain(brew)} />
+            </View>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.xs },
+  clock: { width: size.clock, paddingTop: space.lg + size.spine, textAlign: 'center' },
+  track: { width: space.lg, alignItems: 'center', paddingTop: space.lg + space.xs },
+  spine: { position: 'absolute', top: 0, bottom: 0, width: size.spine, backgroundColor: color.inset },
+  dot: { width: size.dot, height: size.dot, borderRadius: radius.pill, backgroundColor: color.fill },
+  card: { flex: 1, padding: 0, gap: 0, marginBottom: space.sm },
+  open: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.lg },
+  again: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

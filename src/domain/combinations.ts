@@ -1,0 +1,38 @@
+import { gearOf, onlyGrinder, type Context } from './comparison';
+import type { Cup, Gear } from './records';
+import { addTo, emptyTally, meanOf, type Tally } from './statistics';
+
+export type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
+
+const CUPS_PER_PAIR = 2;
+
+/** Every grinder + dripper pair with two cups or more, best mean first; a tie goes to more cups. */
+export function rankCombinations(cups: readonly Cup[], context: Pick<Context, 'gear'>): Combination[] {
+  const pairs = new Map<string, Combination>();
+  const pairsIn = (gearIds: readonly string[]) => {
+    const gear = gearOf(gearIds, context);
+    const grinder = onlyGrinder(gear);
+    if (!grinder) return [];
+    return gear
+      .filter(({ type }) => type === 'dripper')
+      .map((dripper) => {
+        const key = `${grinder.id} ${dripper.id}`;
+        const pair = pairs.get(key) ?? { grinder, dripper, tally: emptyTally() };
+        pairs.set(key, pair);
+        return pair;
+      });
+  };
+
+  // Years of cups share a few sets of gear, so each set is examined once.
+  const sets = new Map<string, Combination[]>();
+  for (const { brew, gearIds } of cups) {
+    const key = gearIds.join();
+    const used = sets.get(key) ?? pairsIn(gearIds);
+    sets.set(key, used);
+    for (const { tally } of used) addTo(tally, brew);
+  }
+
+  return [...pairs.values()]
+    .filter(({ tally }) => tally.count >= CUPS_PER_PAIR)
+    .sort((a, b) => meanOf(b.tally, 'overall') - meanOf(a.tally, 'overall') || b.tally.count - a.tally.count);
+}

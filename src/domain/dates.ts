@@ -1,0 +1,30 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from '../i18n';
+
+/** A calendar day in local time, as `yyyy-MM-dd`. */
+export type Day = string;
+
+export const dayOf = (moment: Date | string | number): Day => lightFormat(moment, 'yyyy-MM-dd');
+
+export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const dayText = (day: Day) => format(parseISO(day), t('date.day'));
+export const clockText = (instant: string) => lightFormat(instant, t('date.clock'));
+export const momentText = (instant: string) => format(instant, t('date.moment'));
+export const monthText = (month: number) => format(new Date(2000, month - 2000 * 12), t('date.month'));
+
+export function dayHeading(day: Day, today: Day): string {
+  const date = format(parseISO(day), t('date.weekday'));
+  const age = daysBetween(day, today);
+  if (age === 0) return t('date.today', { date });
+  return age === 1 ? t('date.yesterday', { date }) : date;
+}
+
+export function roastAgeText(roastDate: Day | null, today: Day): string {
+  if (!roastDate) return t('none');
+  // A bag added in a time zone ahead of this one can be dated tomorrow.
+  return t('bean.age', { count: Math.max(0, daysBetween(roastDate, today)) });
+}

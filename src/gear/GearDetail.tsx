@@ -1,0 +1,55 @@
+import type { Gear } from '../domain/records';
+import { joined } from '../domain/wording';
+import { t } from '../i18n';
+import { deleteGear } from '../store/deleteCommands';
+import { useAppSelector, useCupsOf, useRecord } from '../store/hooks';
+import { selectRecipesUsing } from '../store/selectors';
+import { Card } from '../ui/layout';
+import { List } from '../ui/List';
+import { Text } from '../ui/Text';
+import { cupSection } from '../widgets/cupRows';
+import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
+import { Absent, useParams } from '../widgets/opening';
+import { recipeSection } from '../widgets/RecipeRow';
+import { TasteCard } from '../widgets/TasteCard';
+import { CombinationsCard } from './CombinationsCard';
+
+export function GearDetail() {
+  const gear = useRecord('equipment', useParams().id);
+  return gear ? <GearPage gear={gear} /> : <Absent />;
+}
+
+function GearPage({ gear }: { gear: Gear }) {
+  const { id } = gear;
+  const cups = useCupsOf('gear', id);
+  const recipes = useAppSelector((state) => selectRecipesUsing(state, id));
+  const header = (
+    <>
+      <DetailTitle name={gear.name} caption={joined([t(`gearType.${gear.type}`), gear.model])} />
+      {gear.suitsNotes && (
+        <Card title={t('field.suits')}>
+          <Text selectable>{gear.suitsNotes}</Text>
+        </Card>
+      )}
+      <TasteCard cups={cups} radar={false} />
+      <CombinationsCard gearId={id} />
+    </>
+  );
+  return (
+    <DetailScreen
+      kind="gear"
+      home="/gear"
+      editor={{ pathname: '/equipment/[id]/edit', params: { id } }}
+      consequence={
+        cups &&
+        t('gear.deleteBody', {
+          cups: t('cups', { count: cups.length }),
+          recipes: t('recipes', { count: recipes.length }),
+        })
+      }
+      deletion={deleteGear(id)}
+    >
+      <List header={header} sections={[recipeSection(recipes, t('gear.linkedRecipes')), cupSection(cups)]} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { gearDraft, gearForm } from '../domain/forms';
+import { GEAR_TYPES } from '../domain/vocabulary';
+import { t } from '../i18n';
+import { useAppDispatch, useRecord } from '../store/hooks';
+import { saveGear } from '../store/saveCommands';
+import { Editor } from '../ui/Editor';
+import { FormInput, FormSelect } from '../ui/formFields';
+import { Card } from '../ui/layout';
+import { optionsOf } from '../ui/pickerProps';
+import { Absent, useAsOpened, useParams } from '../widgets/opening';
+
+const TYPE_OPTIONS = optionsOf(GEAR_TYPES, (type) => t(`gearType.${type}`));
+
+export function GearEditor() {
+  const { id } = useParams();
+  const dispatch = useAppDispatch();
+  const opened = useAsOpened(useRecord('equipment', id));
+  if (id && !opened) return <Absent />;
+  return (
+    <Editor
+      title={t(opened ? 'gear.edit' : 'gear.new')}
+      home="/gear"
+      schema={gearForm}
+      draft={() => gearDraft(opened)}
+      save={(values) => dispatch(saveGear(values, opened))}
+    >
+      <Card>
+        <FormInput name="name" label={t('field.name')} />
+        <FormSelect name="type" label={t('field.type')} options={TYPE_OPTIONS} />
+        <FormInput name="model" label={t('field.model')} />
+        <FormInput
+          name="suitsNotes"
+          kind="notes"
+          label={t('field.suits')}
+          placeholder={t('gear.suitsHint')}
+        />
+      </Card>
+    </Editor>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { GEAR_TYPES } from '../domain/vocabulary';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectGear } from '../store/selectors';
+import { Button, RoundButton } from '../ui/Button';
+import { List, RowCard, section } from '../ui/List';
+import { TabScreen } from '../ui/Screen';
+import { EmptyState } from '../ui/states';
+
+const addGear = () => router.navigate('/equipment/new');
+
+export function GearScreen() {
+  const gear = useAppSelector(selectGear);
+  if (gear.length === 0) {
+    return (
+      <TabScreen title={t('tab.gear')}>
+        <EmptyState icon="dripper" title={t('gear.emptyTitle')} body={t('gear.emptyBody')}>
+          <Button icon="plus" label={t('action.addGear')} onPress={addGear} />
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+  const groups = GEAR_TYPES.map((type) =>
+    section(
+      'gear',
+      gear.filter((item) => item.type === type),
+      {
+        title: t(`gearType.${type}`),
+        key: ({ id }) => id,
+        render: ({ id, name, model }) => (
+          <RowCard
+            icon={type}
+            title={name}
+            lines={[model]}
+            onPress={() => router.navigate({ pathname: '/equipment/[id]', params: { id } })}
+          />
+        ),
+      },
+    ),
+  );
+  return (
+    <TabScreen
+      title={t('tab.gear')}
+      action={<RoundButton icon="plus" label={t('action.addGear')} onPress={addGear} />}
+    >
+      <List sections={groups} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import type { Cup } from '../domain/records';
+import { CUPS_FOR_PROFILE, cupsInPeriod, PERIODS, tallyOf, type Period } from '../domain/statistics';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectAllCups } from '../store/selectors';
+import { RoundButton } from '../ui/Button';
+import { Card } from '../ui/layout';
+import { Page, TabScreen } from '../ui/Screen';
+import { Segments } from '../ui/Segments';
+import { EmptyState, Loading } from '../ui/states';
+import { Text } from '../ui/Text';
+import { TasteRadar } from '../widgets/TasteRadar';
+import { MonthlyCard } from './MonthlyCard';
+import { TopBeansCard } from './TopBeansCard';
+
+export function ProfileScreen() {
+  const cups = useAppSelector(selectAllCups);
+  const settings = (
+    <RoundButton
+      kind="plain"
+      icon="sliders"
+      label={t('settings.title')}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
+  return (
+    <TabScreen title={t('tab.profile')} action={settings}>
+      {!cups && <Loading />}
+      {cups && cups.length < CUPS_FOR_PROFILE && (
+        <EmptyState icon="radar" title={t('profile.tooFew')} body={t('profile.tooFewBody')} />
+      )}
+      {cups && cups.length >= CUPS_FOR_PROFILE && (
+        <Page>
+          <PeriodCard cups={cups} />
+          <MonthlyCard cups={cups} />
+          <TopBeansCard cups={cups} />
+        </Page>
+      )}
+    </TabScreen>
+  );
+}
+
+function PeriodCard({ cups }: { cups: readonly Cup[] }) {
+  const [period, setPeriod] = useState<Period>('all');
+  const today = useAppSelector((state) => state.session.today);
+  const tally = useMemo(() => tallyOf(cupsInPeriod(cups, period, today)), [cups, period, today]);
+  return (
+    <Card title={t('profile.yourTaste')}>
+      <Segments
+        value={period}
+        values={PERIODS}
+        labelOf={(value) => t(`profile.period.${value}`)}
+        onChange={setPeriod}
+      />
+      {tally.count > 0 && <TasteRadar tally={tally} />}
+      <Text variant="caption" center>
+        {tally.count > 0 ? t('cups', { count: tally.count }) : t('profile.emptyPeriod')}
+      </Text>
+    </Card>
+  );
+}

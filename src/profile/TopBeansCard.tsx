@@ -1,0 +1,27 @@
+import type { Cup } from '../domain/records';
+import { SHARED_TRAIT_MEAN, sharedTraits, TOP_BEANS, topBeans } from '../domain/statistics';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectBeans } from '../store/selectors';
+import { Fact } from '../ui/facts';
+import { Card } from '../ui/layout';
+import { TasteOverlay } from '../widgets/TasteRadar';
+
+export function TopBeansCard({ cups }: { cups: readonly Cup[] }) {
+  const beans = new Map(useAppSelector(selectBeans).map((bean) => [bean.id, bean]));
+  const top = topBeans(cups, (id) => beans.get(id));
+  const traits = sharedTraits(top.map(({ tally }) => tally)).map((trait) => t(`attribute.${trait}`));
+  return (
+    <Card title={t('profile.topBeans')} testID="top-beans">
+      <TasteOverlay profiles={top.map(({ bean, tally }) => ({ name: bean.name, tally }))} />
+      <Fact
+        label={t('profile.sharedTraits')}
+        value={
+          top.length < TOP_BEANS
+            ? t('profile.needThree')
+            : traits.join(', ') || t('profile.noSharedTraits', { mean: SHARED_TRAIT_MEAN })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { STATUSES, type Status } from '../domain/vocabulary';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectRecipes } from '../store/selectors';
+import { Button, RoundButton } from '../ui/Button';
+import { List } from '../ui/List';
+import { Controls, TabScreen } from '../ui/Screen';
+import { Segments } from '../ui/Segments';
+import { EmptyState } from '../ui/states';
+import { recipeSection } from '../widgets/RecipeRow';
+import { addRecipe, compare } from './routes';
+
+export function RecipesScreen() {
+  const recipes = useAppSelector(selectRecipes);
+  const [filter, setFilter] = useState<Status | 'all'>('all');
+  if (recipes.length === 0) {
+    return (
+      <TabScreen title={t('tab.recipes')}>
+        <EmptyState icon="book" title={t('recipe.emptyTitle')} body={t('recipe.emptyBody')}>
+          <Button icon="plus" label={t('action.addRecipe')} onPress={addRecipe} />
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+  const actions = (
+    <>
+      <Button inBar kind="soft" label={t('action.compare')} onPress={() => compare()} />
+      <RoundButton icon="plus" label={t('action.addRecipe')} onPress={addRecipe} />
+    </>
+  );
+  const shown = recipes.filter(({ status }) => filter === 'all' || status === filter);
+  return (
+    <TabScreen title={t('tab.recipes')} action={actions}>
+      <Controls>
+        <Segments
+          value={filter}
+          values={['all', ...STATUSES]}
+          labelOf={(value) => t(`status.${value}`)}
+          onChange={setFilter}
+        />
+      </Controls>
+      <List sections={[recipeSection(shown)]} showing={filter} empty={t('recipe.noneInStatus')} />
+    </TabScreen>
+  );
+}

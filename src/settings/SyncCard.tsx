@@ -1,0 +1,33 @@
+import { useContext } from 'react';
+import { momentText } from '../domain/dates';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { EngineContext } from '../sync/useSyncTriggers';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/layout';
+import { Notice } from '../ui/states';
+import { Text } from '../ui/Text';
+import { attempted } from '../ui/toast';
+
+export function SyncCard() {
+  const engine = useContext(EngineContext);
+  const { syncState, lastSyncAt, paused, newerFormat, damaged, skipped } = useAppSelector(
+    (state) => state.sync,
+  );
+  const unreadable = useAppSelector((state) => Object.keys(state.session.unreadable).length);
+  const shown = paused ? 'paused' : syncState;
+  return (
+    <Card title={t('sync.title')}>
+      <Text variant="figure">{t(`sync.state.${shown}`)}</Text>
+      <Text variant="caption">{t(`sync.advice.${shown}`)}</Text>
+      {paused && engine && (
+        <Button label={t('sync.upload')} onPress={() => void attempted(engine.uploadHere())} />
+      )}
+      {lastSyncAt && <Text variant="label">{t('sync.lastSynced', { date: momentText(lastSyncAt) })}</Text>}
+      {newerFormat && <Notice text={t('sync.newer')} />}
+      {damaged && <Notice text={t('sync.damaged')} />}
+      {skipped > 0 && <Notice text={t('sync.skipped', { count: skipped })} />}
+      {unreadable > 0 && <Notice text={t('sync.unreadable', { count: unreadable })} />}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../store/hooks';
+import { color } from '../ui/theme';
+import { RestoreScreen } from './RestoreScreen';
+
+// Every screen is pushed, never presented: a native modal would cover dialogs, sheets and toasts.
+export function Navigation() {
+  const reducedMotion = useReducedMotion();
+  const restoring = useAppSelector((state) => state.sync.restoring);
+  if (restoring) return <RestoreScreen />;
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: color.page },
+        animation: reducedMotion ? 'fade' : 'fade_from_bottom',
+        // From iOS 26 a swipe anywhere goes back, which would fight the taste sliders.
+        fullScreenGestureEnabled: false,
+      }}
+    />
+  );
+}

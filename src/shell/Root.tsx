@@ -1,0 +1,51 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Provider } from 'react-redux';
+import { loadHistory } from '../store/load';
+import { EngineContext, useSyncTriggers } from '../sync/useSyncTriggers';
+import { paperTheme } from '../ui/paperTheme';
+import { color } from '../ui/theme';
+import { Toasts } from '../ui/toast';
+import { boot, type Booted } from './boot';
+import { OpenFailure } from './failures';
+import { Navigation } from './Navigation';
+import { useDayChange } from './useDayChange';
+
+export function Root() {
+  const [app, setApp] = useState<Booted>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+  useEffect(() => {
+    boot()
+      .then((booted) => {
+        setApp(booted);
+        return booted.store.dispatch(loadHistory());
+      })
+      .catch((error: unknown) => setFailure({ error }));
+  }, []);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="dark" />
+      <PaperProvider theme={paperTheme}>
+        {failure ? <OpenFailure error={failure.error} /> : app && <Diary {...app} />}
+      </PaperProvider>
+      <Toasts />
+    </GestureHandlerRootView>
+  );
+}
+
+function Diary({ store, engine }: Booted) {
+  useSyncTriggers(engine);
+  useDayChange(store);
+  return (
+    <Provider store={store}>
+      <EngineContext value={engine}>
+        <Navigation />
+      </EngineContext>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: color.page } });

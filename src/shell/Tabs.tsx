@@ -1,0 +1,75 @@
+import { Tabs as RouterTabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Platform, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
+import { Icon } from '../ui/Icon';
+import { Press } from '../ui/Press';
+import { Text } from '../ui/Text';
+import { color, growth, radius, shadow, size, space } from '../ui/theme';
+
+const TABS = [
+  ['index', 'cup'],
+  ['beans', 'bean'],
+  ['recipes', 'book'],
+  ['gear', 'dripper'],
+  ['profile', 'radar'],
+] as const;
+
+export function Tabs() {
+  return (
+    <RouterTabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: color.page } }}
+    >
+      {TABS.map(([name]) => (
+        <RouterTabs.Screen key={name} name={name} />
+      ))}
+    </RouterTabs>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View pointerEvents="box-none" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(([name, icon], index) => {
+          const current = index === state.index;
+          return (
+            <Press
+              key={name}
+              // iOS has no trait for a tab, and VoiceOver would not call it tappable.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              aria-selected={current}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, current && styles.current]}
+            >
+              <Icon name={icon} tint={current ? color.accent : color.secondary} />
+              <Text
+                variant="small"
+                tone={current ? 'accent' : 'secondary'}
+                maxFontSizeMultiplier={growth.bar}
+              >
+                {t(`tab.${name}`)}
+              </Text>
+            </Press>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center' },
+  bar: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.page,
+    height: size.tabBar,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: color.card,
+    ...shadow.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  current: { backgroundColor: color.highlight },
+});

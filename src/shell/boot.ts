@@ -1,0 +1,29 @@
+import { Nunito_300Light } from '@expo-google-fonts/nunito/300Light';
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { loadAsync } from 'expo-font';
+import { openDatabase } from '../store/database';
+import { loadFirstScreen } from '../store/load';
+import { loadSettings } from '../store/settings';
+import { createStore } from '../store/state';
+import { createEngine } from '../sync/engine';
+import { platformStore } from '../sync/platformStore';
+
+async function openDiary() {
+  const db = await openDatabase('diary.db');
+  const store = createStore(db);
+  await Promise.all([store.dispatch(loadFirstScreen()), store.dispatch(loadSettings())]);
+  const cloud = platformStore(db);
+  return { store, engine: cloud && (await createEngine(store, db, cloud)) };
+}
+
+/** Gets ready what the first screen needs, and no more. */
+export async function boot() {
+  const [app] = await Promise.all([
+    openDiary(),
+    loadAsync({ Nunito_300Light, Nunito_400Regular, Nunito_700Bold }),
+  ]);
+  return app;
+}
+
+export type Booted = Awaited<ReturnType<typeof boot>>;

@@ -1,0 +1,113 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { readRecord, type Brew, type Live, type SyncRecord } from '../domain/records';
+import { parseJson } from './json';
+
+const FORMAT = 1;
+const NEWEST_BREWS = 30;
+const PAGE = 1000;
+
+export class NewerDatabaseError extends Error {}
+
+export type Row = { position: number; collection: string; id: string; body: string };
+
+/** Small named JSON values that must change together with the records, such as the sync cursor. */
+export type Meta = Record<string, unknown>;
+
+const SCHEMA = `
+  BEGIN;
+  CREATE TABLE records (
+    collection TEXT NOT NULL,
+    id TEXT NOT NULL,
+    lookup TEXT,
+    queued INTEGER NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (collection, id)
+  );
+  CREATE INDEX records_by_lookup ON records (collection, lookup) WHERE lookup IS NOT NULL;
+  CREATE INDEX records_queued ON records (queued) WHERE queued = 1;
+  PRAGMA user_version = ${FORMAT};
+  COMMIT;`;
+
+const SELECT = 'SELECT rowid AS position, collection, id, body FROM records';
+
+const FIRST_SCREEN = `
+  WITH newest AS (
+    ${SELECT} WHERE collection = 'brews' AND lookup IS NOT NULL ORDER BY lookup DESC LIMIT ${NEWEST_BREWS}
+  )
+  ${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment')
+  UNION ALL SELECT * FROM newest
+  UNION ALL ${SELECT} WHERE collection = 'brewEquipment' AND lookup IN (SELECT id FROM newest)`;
+
+// One statement is atomic without a transaction, which the browser's SQLite cannot overlap.
+const WRITE = `
+  INSERT INTO records (collection, id, lookup, queued, body)
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
+  ON CONFLICT (collection, id) DO UPDATE
+  SET lookup = excluded.lookup, queued = excluded.queued, body = excluded.body`;
+
+/** What the first screen finds a row by: a brew's time, or the brew that a link belongs to. */
+function lookupOf({ collection, record }: SyncRecord): string | null {
+  if (record.deletedAt) return null;
+  if (collection === 'brews') return (record as Brew).brewedAt;
+  return collection === 'brewEquipment' ? (record as Live<'brewEquipment'>).brewId : null;
+}
+
+export const recordIn = ({ collection, body }: Row) => readRecord({ collection, record: parseJson(body) });
+
+export async function openDatabase(name: string) {
+  const db = await openDatabaseAsync(name);
+  const format = (await db.getAllAsync<{ user_version: number }>('PRAGMA user_version'))[0]?.user_version;
+  if (format && format > FORMAT) throw new NewerDatabaseError();
+  // Deleted notes are overwritten, not left behind in free pages.
+  await db.execAsync(`PRAGMA secure_delete = ON; ${format ? '' : SCHEMA}`);
+
+  const pageAfter = (filter: string) => (after?: Row) =>
+    db.getAllAsync<Row>(
+      `${SELECT} WHERE ${filter} AND rowid > ? ORDER BY rowid LIMIT ${PAGE}`,
+      after?.position ?? 0,
+    );
+
+  return {
+    /** Everything but the brews, then the newest brews with their links. */
+    firstScreen: () => db.getAllAsync<Row>(FIRST_SCREEN),
+    // The plus keeps SQLite walking the table in order rather than sorting an index for each page.
+    brewPage: pageAfter(`+collection IN ('brews', 'brewEquipment')`),
+    queuePage: pageAfter('queued = 1'),
+
+    async write(records: SyncRecord[], queued: boolean, meta: Meta = {}) {
+      const rows = [
+        ...records.map((entry) => [
+          entry.collection,
+          entry.record.id,
+          lookupOf(entry),
+          Number(queued),
+          JSON.stringify(entry.record),
+        ]),
+        ...Object.entries(meta).map(([key, value]) => ['meta', key, null, 0, JSON.stringify(value)]),
+      ];
+      await db.runAsync(WRITE, JSON.stringify(rows));
+    },
+
+    /** A row that changed since it was read stays queued. */
+    async dequeue(rows: Row[]) {
+      await db.runAsync(
+        `UPDATE records SET queued = 0 WHERE (rowid, body) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+        JSON.stringify(rows.map(({ position, body }) => [position, body])),
+      );
+    },
+
+    async enqueue(records: SyncRecord[]) {
+      await db.runAsync(
+        `UPDATE records SET queued = 1 WHERE (collection, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+        JSON.stringify(records.map(({ collection, record }) => [collection, record.id])),
+      );
+    },
+
+    async readMeta(key: string): Promise<unknown> {
+      const [row] = await db.getAllAsync<Row>(`${SELECT} WHERE collection = 'meta' AND id = ?`, key);
+      return parseJson(row?.body);
+    },
+  };
+}
+
+export type Database = Awaited<ReturnType<typeof openDatabase>>;

@@ -1,0 +1,70 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { recipeChoices } from '../domain/choices';
+import { rankCombinations } from '../domain/combinations';
+import type { Context } from '../domain/comparison';
+import type { RecipeSetup } from '../domain/prefill';
+import type { Collection, Gear, Live, Recipe } from '../domain/records';
+import { talliesBy } from '../domain/statistics';
+import { GEAR_TYPES } from '../domain/vocabulary';
+import { gearIdsOf, liveIn, type Diary } from './diary';
+import type { State } from './state';
+
+// Keeping only the last result lets earlier versions of a large diary be collected.
+const select = createSelector.withTypes<State>();
+const LAST = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+const newestFirst = (a: Live, b: Live) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
+
+const listOf = <C extends Collection>(collection: C) =>
+  select([(state) => state.diary.records[collection]], (all) => liveIn<C>(all).sort(newestFirst), LAST);
+
+export const selectBeans = listOf('beans');
+export const selectRecipes = listOf('recipes');
+export const selectRecipeChoices = select([selectRecipes], recipeChoices, LAST);
+
+/** By type, then in the order it was added. */
+export const selectGear = select(
+  [listOf('equipment')],
+  (gear) => GEAR_TYPES.flatMap((type) => gear.filter((item) => item.type === type).reverse()),
+  LAST,
+);
+
+export const selectContext = select(
+  [selectGear, (state) => state.units],
+  (gear, units): Context => {
+    const byId = new Map<string, Gear>(gear.map((item) => [item.id, item]));
+    return { units, gear: (id) => byId.get(id) };
+  },
+  LAST,
+);
+
+/** Every cup, or null while older ones are still being read. All counts and averages start here. */
+export const selectAllCups = (state: State) => (state.session.whole ? state.diary.timeline : null);
+
+export const selectRecipeTallies = select(
+  [selectAllCups],
+  (cups) => cups && talliesBy(cups, (brew) => brew.recipeId),
+  LAST,
+);
+
+export const selectCombinations = select(
+  [selectAllCups, selectContext],
+  (cups, context) => cups && rankCombinations(cups, context),
+  LAST,
+);
+
+export const recipeSetupOf = (diary: Diary, recipe: Recipe): RecipeSetup => ({
+  ...recipe,
+  recipe,
+  gearIds: gearIdsOf(diary, 'recipeEquipment', recipe.id),
+});
+
+export const selectNeedsAttention = ({ sync, session }: State) =>
+  sync.paused || sync.newerFormat || Object.keys(session.unreadable).length > 0;
+
+export const selectRecipesUsing = select(
+  [selectRecipes, (state) => state.diary.links.recipeEquipment, (_, gearId: string) => gearId],
+  (recipes, links, gearId) =>
+    recipes.filter(({ id }) => links.get(id)?.some((link) => link.equipmentId === gearId)),
+  LAST,
+);

@@ -1,0 +1,139 @@
+import {
+  configureStore,
+  createAction,
+  createSlice,
+  type PayloadAction,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { dayOf, type Day } from '../domain/dates';
+import { keyOf, type Collection, type SyncRecord } from '../domain/records';
+import type { Units } from '../domain/units';
+import type { Database } from './database';
+import { emptyDiary, withHistory, withRecords, type Diary } from './diary';
+import { createTurns } from './turns';
+
+/** A row that failed validation. It stays in the database as it is. */
+export type UnreadableRow = { collection: Collection; id: string };
+
+type Loaded<T> = T & { unreadable: UnreadableRow[] };
+
+export const firstScreenLoaded = createAction<Loaded<{ records: SyncRecord[] }>>('diary/firstScreenLoaded');
+export const historyLoaded = createAction<Loaded<{ history: Diary }>>('diary/historyLoaded');
+export const recordsWritten = createAction<{ records: SyncRecord[]; own: boolean }>('diary/recordsWritten');
+
+// A plain reducer: Immer would walk and freeze every record.
+function diary(state = emptyDiary, action: UnknownAction): Diary {
+  if (firstScreenLoaded.match(action) || recordsWritten.match(action)) {
+    return withRecords(state, action.payload.records);
+  }
+  return historyLoaded.match(action) ? withHistory(state, action.payload.history) : state;
+}
+
+type Session = {
+  today: Day;
+  /** False while older brews are still being read: nothing may be counted or averaged yet. */
+  whole: boolean;
+  unreadable: Record<string, UnreadableRow>;
+  /** Counts the user's own writes, so that sync can follow them. */
+  ownWrites: number;
+  /** The bean last added on this phone, for a brew editor that is waiting for it. */
+  addedBeanId: string | null;
+};
+
+const session = createSlice({
+  name: 'session',
+  initialState: (): Session => ({
+    today: dayOf(Date.now()),
+    whole: false,
+    unreadable: {},
+    ownWrites: 0,
+    addedBeanId: null,
+  }),
+  reducers: {
+    dayChanged(state, { payload }: PayloadAction<Day>) {
+      state.today = payload;
+    },
+    beanAdded(state, { payload }: PayloadAction<string>) {
+      state.addedBeanId = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(recordsWritten, (state, { payload }) => {
+        if (payload.own) state.ownWrites += 1;
+        if (Object.keys(state.unreadable).length === 0) return;
+        for (const entry of payload.records)
+          delete state.unreadable[keyOf(entry.collection, entry.record.id)];
+      })
+      .addCase(historyLoaded, (state) => {
+        state.whole = true;
+      })
+      .addMatcher(
+        (action) => firstScreenLoaded.match(action) || historyLoaded.match(action),
+        (state, { payload }: PayloadAction<Loaded<unknown>>) => {
+          for (const row of payload.unreadable) state.unreadable[keyOf(row.collection, row.id)] = row;
+        },
+      ),
+});
+
+const units = createSlice({
+  name: 'units',
+  initialState: { tempUnit: 'C', waterUnit: 'g' } as Units,
+  reducers: { unitsChanged: (_, { payload }: PayloadAction<Units>) => payload },
+});
+
+export const SYNC_STATES = ['idle', 'syncing', 'offline', 'unavailable', 'error'] as const;
+
+export type SyncReport = {
+  syncState: (typeof SYNC_STATES)[number];
+  lastSyncAt: string | null;
+  /** The restore screen stands in for the app. */
+  restoring: boolean;
+  /** The cloud holds none of this diary's files, and the user has not said what to do. */
+  paused: boolean;
+  newerFormat: boolean;
+  damaged: boolean;
+  skipped: number;
+};
+
+const sync = createSlice({
+  name: 'sync',
+  initialState: {
+    syncState: 'unavailable',
+    lastSyncAt: null,
+    restoring: false,
+    paused: false,
+    newerFormat: false,
+    damaged: false,
+    skipped: 0,
+  } as SyncReport,
+  reducers: {
+    syncReported(state, { payload }: PayloadAction<Partial<SyncReport>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { dayChanged, beanAdded } = session.actions;
+export const { unitsChanged } = units.actions;
+export const { syncReported } = sync.actions;
+
+type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; history?: Promise<void> };
+
+export const createStore = (db: Database) =>
+  configureStore({
+    reducer: { diary, session: session.reducer, units: units.reducer, sync: sync.reducer },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { db, inTurn: createTurns() } as Services },
+        // Both checks walk the whole diary on every action.
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
+    devTools: false,
+  });
+
+export type Store = ReturnType<typeof createStore>;
+export type State = ReturnType<Store['getState']>;
+export type Command<T = void> = ThunkAction<Promise<T>, State, Services, UnknownAction>;

@@ -1,0 +1,22 @@
+import { createContext, useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Engine } from './engine';
+import { onNetworkChange } from './network';
+
+/** Null where the platform has no iCloud. */
+export const EngineContext = createContext<Engine | null>(null);
+
+export function useSyncTriggers(engine: Engine | null) {
+  useEffect(() => {
+    if (!engine) return;
+    const stop = engine.start();
+    const stopNetwork = onNetworkChange(() => void engine.sync());
+    // Leaving the app counts too: a cup saved a moment ago is handed over before iOS suspends it.
+    const appState = AppState.addEventListener('change', () => void engine.sync());
+    return () => {
+      stop();
+      stopNetwork();
+      appState.remove();
+    };
+  }, [engine]);
+}

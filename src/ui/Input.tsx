@@ -1,0 +1,75 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { fieldStyles } from './Field';
+import { Text } from './Text';
+import { color, size, space } from './theme';
+
+const KINDS = {
+  line: { returnKeyType: 'done', autoCorrect: false },
+  code: { returnKeyType: 'done', autoCorrect: false, autoCapitalize: 'none' },
+  search: { returnKeyType: 'search', autoCorrect: false, clearButtonMode: 'while-editing' },
+  notes: { multiline: true, scrollEnabled: false },
+  // `returnKeyType` gives a number pad its Done bar.
+  decimal: { inputMode: 'decimal', returnKeyType: 'done', selectTextOnFocus: true },
+  whole: { inputMode: 'numeric', returnKeyType: 'done', selectTextOnFocus: true },
+} satisfies Record<string, TextInputProps>;
+
+export type InputProps = TextInputProps & {
+  label: string;
+  kind?: keyof typeof KINDS;
+  prefix?: string;
+  unit?: string;
+  invalid?: boolean;
+};
+
+export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, onBlur, ...rest }: InputProps) {
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+  const affix = (text?: string) =>
+    text && (
+      <Text variant="caption" aria-hidden onPress={() => input.current?.focus()} style={styles.affix}>
+        {text}
+      </Text>
+    );
+  return (
+    <View
+      style={[
+        fieldStyles.box,
+        (unit ?? prefix) ? styles.narrow : null,
+        kind === 'search' && styles.onPage,
+        focused && fieldStyles.focused,
+        invalid && fieldStyles.invalid,
+      ]}
+    >
+      {affix(prefix)}
+      <TextInput
+        ref={input}
+        aria-label={label}
+        accessibilityHint={unit}
+        placeholderTextColor={color.secondary}
+        selectionColor={color.fill}
+        style={[fieldStyles.input, styles.bare, kind === 'notes' && styles.notes]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...KINDS[kind]}
+        {...rest}
+      />
+      {affix(unit)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box shows the focus.
+  bare: { outlineWidth: 0, outlineStyle: 'solid' },
+  narrow: { paddingHorizontal: space.sm },
+  onPage: { backgroundColor: color.card },
+  affix: { flexShrink: 0 },
+  notes: { minHeight: size.notes, paddingVertical: space.md },
+});

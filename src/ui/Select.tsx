@@ -1,0 +1,45 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Field, FieldButton } from './Field';
+import type { SelectProps } from './pickerProps';
+import { Sheet } from './Sheet';
+import { color, type } from './theme';
+
+export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
+  const [spunTo, setSpunTo] = useState<T | null>(null);
+  // A wheel shows its first row for a value it does not have, so that row is what Done means.
+  const shown = (wanted: T | null) => options.find((option) => option.value === wanted) ?? options[0];
+  return (
+    <Field label={label} problems={[problem]}>
+      <FieldButton
+        label={label}
+        text={shown(value)?.label ?? ''}
+        unset={!value}
+        invalid={Boolean(problem)}
+        onPress={() => setSpunTo(value)}
+      />
+      {spunTo !== null && (
+        <Sheet
+          title={label}
+          onClose={() => setSpunTo(null)}
+          onDone={() => {
+            const chosen = shown(spunTo);
+            setSpunTo(null);
+            if (chosen && chosen.value !== value) onChange(chosen.value);
+          }}
+        >
+          <Picker
+            testID="wheel"
+            selectedValue={spunTo}
+            onValueChange={setSpunTo}
+            itemStyle={{ ...type.input, color: color.text }}
+          >
+            {options.map((option) => (
+              <Picker.Item key={option.value} {...option} />
+            ))}
+          </Picker>
+        </Sheet>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,39 @@
+import { Picker } from '@react-native-picker/picker';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Field, fieldStyles } from './Field';
+import { Icon } from './Icon';
+import type { SelectProps } from './pickerProps';
+import { color, size, space, type } from './theme';
+
+export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
+  const items = useMemo(
+    () => options.map((option) => <Picker.Item key={option.value} {...option} />),
+    [options],
+  );
+  return (
+    <Field label={label} problems={[problem]}>
+      <View>
+        <Picker
+          aria-label={label}
+          selectedValue={value}
+          onValueChange={(chosen) => onChange(chosen)}
+          style={[fieldStyles.box, styles.select, !value && styles.unset, !!problem && fieldStyles.invalid]}
+        >
+          {items}
+        </Picker>
+        <View pointerEvents="none" style={styles.arrow}>
+          <Icon name="down" side={size.smallIcon} tint={color.secondary} />
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const browserOnly = { appearance: 'none', textOverflow: 'ellipsis' };
+
+const styles = StyleSheet.create({
+  select: { ...type.input, ...browserOnly, width: '100%', paddingRight: space.xxl, color: color.text },
+  unset: { color: color.secondary },
+  arrow: { position: 'absolute', top: 0, bottom: 0, right: space.md, justifyContent: 'center' },
+});

@@ -1,0 +1,24 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { color, growth, type } from './theme';
+
+type Props = TextProps & { variant?: keyof typeof type; tone?: keyof typeof color; center?: boolean };
+
+const LARGE = ['hero', 'figure', 'heading'];
+
+export function Text({ variant = 'body', tone, center, style, ...rest }: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGE.includes(variant) ? growth.figure : undefined}
+      style={[styles.base, variants[variant], tone && { color: color[tone] }, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+export const SectionTitle = (props: TextProps) => <Text variant="caps" role="heading" {...props} />;
+
+const variants = StyleSheet.create(type);
+const styles = StyleSheet.create({
+  base: { color: color.text, flexShrink: 1 },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,23 @@
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { color, font } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({ config: { fontFamily: font.bold, fontWeight: 'normal', letterSpacing: 0 } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: color.accent,
+    onPrimary: color.card,
+    secondaryContainer: color.highlight,
+    onSecondaryContainer: color.accent,
+    background: color.page,
+    surface: color.card,
+    onSurface: color.text,
+    onSurfaceVariant: color.secondary,
+    surfaceDisabled: color.inset,
+    onSurfaceDisabled: color.secondary,
+    outline: color.line,
+    error: color.error,
+    backdrop: color.scrim,
+  },
+};

@@ -1,0 +1,91 @@
+import type { TextStyle } from 'react-native';
+
+export const color = {
+  page: '#F7F2E9',
+  inset: '#EDE5D6',
+  card: '#FFFDF7',
+  text: '#4A4238',
+  secondary: '#6E6355',
+  accent: '#A0502F',
+  /** Only for fills that carry no text. */
+  fill: '#C4704E',
+  green: '#4F6B52',
+  sea: '#2C6F80',
+  highlight: '#F7E7D4',
+  good: '#E7EDE1',
+  error: '#A3342A',
+  line: '#DDD2BF',
+  scrim: 'rgba(60, 45, 30, 0.4)',
+  clear: 'transparent',
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radius = { field: 14, card: 22, pill: 999 };
+
+export const size = {
+  hairline: 1,
+  border: 1.5,
+  target: 44,
+  field: 48,
+  notes: 96,
+  icon: 20,
+  smallIcon: 16,
+  largeIcon: 44,
+  badge: 96,
+  dot: 10,
+  spine: 2,
+  clock: 40,
+  tabBar: 64,
+  /** The narrowest a field may be before its row wraps, at the normal text size. */
+  column: 76,
+  /** The least room for a figure with its caption. */
+  figure: 84,
+  sliderLabel: 84,
+  page: 560,
+};
+
+export const shadow = {
+  card: { boxShadow: '0 8px 20px rgba(105, 84, 60, 0.08)' },
+  floating: { boxShadow: '0 10px 28px rgba(105, 84, 60, 0.22)' },
+};
+
+export const font = { light: 'Nunito_300Light', regular: 'Nunito_400Regular', bold: 'Nunito_700Bold' };
+
+export const type = {
+  hero: { fontFamily: font.light, fontSize: 52, letterSpacing: -1 },
+  figure: { fontFamily: font.light, fontSize: 26, letterSpacing: -0.5 },
+  heading: { fontFamily: font.bold, fontSize: 26 },
+  title: { fontFamily: font.bold, fontSize: 17 },
+  input: { fontFamily: font.regular, fontSize: 17 },
+  body: { fontFamily: font.regular, fontSize: 16 },
+  label: { fontFamily: font.bold, fontSize: 14 },
+  caption: { fontFamily: font.regular, fontSize: 14, color: color.secondary },
+  small: { fontFamily: font.bold, fontSize: 12, color: color.secondary },
+  caps: {
+    fontFamily: font.bold,
+    fontSize: 12,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+    color: color.secondary,
+  },
+} satisfies Record<string, TextStyle>;
+
+/** How far text may grow with the system size: bars have a fixed width, and figures start large. */
+export const growth = { bar: 1.25, figure: 1.5 };
+
+export const motion = { pressedScale: 0.97, spring: { damping: 18, stiffness: 320, mass: 0.6 } };
+
+export const chart = {
+  series: [
+    { stroke: color.accent, dash: undefined },
+    { stroke: color.green, dash: '7 4' },
+    { stroke: color.sea, dash: '1 5' },
+  ],
+  fillOpacity: 0.14,
+  stroke: 2.25,
+  marker: 3,
+  radar: { width: 320, height: 268, radius: 92, labelGap: 10, lineHeight: 16, fontSize: 13.5, small: 264 },
+  line: { width: 320, height: 60, inset: 6, markersUpTo: 24 },
+  swatch: { width: 28, height: 10 },
+};

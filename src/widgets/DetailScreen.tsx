@@ -1,0 +1,70 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../i18n';
+import { useAppDispatch } from '../store/hooks';
+import type { Command } from '../store/state';
+import { Button } from '../ui/Button';
+import { Confirm } from '../ui/Confirm';
+import { goBack } from '../ui/navigation';
+import { StackScreen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { attempted, toast } from '../ui/toast';
+
+type Props = {
+  kind: 'brew' | 'bean' | 'recipe' | 'gear';
+  home: Href;
+  editor: Href;
+  /** What a deletion takes with it; null until that is known. */
+  consequence: string | null;
+  deletion: Command;
+  children: ReactNode;
+};
+
+/** The frame of a record's page: Back, Delete and Edit. */
+export function DetailScreen({ kind, home, editor, consequence, deletion, children }: Props) {
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+
+  async function remove() {
+    // Leaving first keeps the page from flashing "Nothing here".
+    goBack(home);
+    if (await attempted(dispatch(deletion))) toast(t('deleted'));
+  }
+
+  const actions = (
+    <>
+      <Button inBar kind="danger" label={t('action.delete')} onPress={() => setAsking(true)} />
+      <Button inBar kind="soft" label={t('action.edit')} onPress={() => router.navigate(editor)} />
+    </>
+  );
+  return (
+    <StackScreen title={t(`${kind}.title`)} home={home} action={actions}>
+      {children}
+      {asking && consequence !== null && (
+        <Confirm
+          title={t(`${kind}.deleteTitle`)}
+          body={consequence}
+          confirm={t('action.delete')}
+          onCancel={() => setAsking(false)}
+          onConfirm={() => {
+            setAsking(false);
+            void remove();
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function DetailTitle({ name, caption }: { name: string; caption: string }) {
+  return (
+    <View style={{ paddingHorizontal: space.xs }}>
+      <Text variant="heading" role="heading">
+        {name}
+      </Text>
+      {caption ? <Text tone="secondary">{caption}</Text> : null}
+    </View>
+  );
+}

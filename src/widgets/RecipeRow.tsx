@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { Recipe } from '../domain/records';
+import { joined, ratioText } from '../domain/wording';
+import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectRecipeTallies } from '../store/selectors';
+import { RowCard, section } from '../ui/List';
+import { AverageTag } from './ScoreTag';
+
+export const openRecipe = ({ id }: Recipe) => router.push({ pathname: '/recipe/[id]', params: { id } });
+
+export function RecipeRow({ recipe, note }: { recipe: Recipe; note?: string }) {
+  const tally = useAppSelector((state) => selectRecipeTallies(state)?.get(recipe.id));
+  return (
+    <RowCard
+      title={recipe.name}
+      note={note}
+      lines={[joined([t(`method.${recipe.method}`), ratioText(recipe), t(`status.${recipe.status}`)])]}
+      trailing={<AverageTag tally={tally} />}
+      onPress={() => openRecipe(recipe)}
+    />
+  );
+}
+
+export const recipeSection = (recipes: readonly Recipe[], title?: string) =>
+  section('recipe', recipes, {
+    title,
+    key: ({ id }) => id,
+    render: (recipe) => <RecipeRow recipe={recipe} />,
+  });
