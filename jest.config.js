@@ -6,8 +6,8 @@ process.env.TZ = 'America/New_York';
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
-  testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
-  setupFiles: ['<rootDir>/src/__tests__/support/setup.js'],
+  testMatch: ['<rootDir>/src/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(react-redux|immer|@reduxjs|@shopify/flash-list|'),
   ),

@@ -10,12 +10,12 @@ export type Listing = Map<string, string | null>;
 /** The library's calls, each with a timeout, in terms of diary files. They lie in the container's root. */
 export function createDrive(connect: () => CloudStorage) {
   let cloud: CloudStorage | undefined;
-  const call = async <T>(use: (cloud: CloudStorage) => Promise<T>) =>
-    withTimeout(use((cloud ??= connect())), TIMEOUT_MS);
+  const call = async <T>(job: (cloud: CloudStorage) => Promise<T>) =>
+    withTimeout(job((cloud ??= connect())), TIMEOUT_MS);
 
   /** A refusal is an answer about one file. Silence fails the pass, since later calls would hang too. */
-  const attempt = <T>(use: (cloud: CloudStorage) => Promise<T>) =>
-    call(use).catch((error: unknown) => {
+  const attempt = <T>(job: (cloud: CloudStorage) => Promise<T>) =>
+    call(job).catch((error: unknown) => {
       if (error instanceof TimeoutError) throw error;
       return null;
     });

@@ -1,7 +1,7 @@
 import { createContext, useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Engine } from './engine';
-import { onNetworkChange } from './network';
+import { onNetworkChange, refreshNetwork } from './network';
 
 /** Null where the platform has no iCloud. */
 export const EngineContext = createContext<Engine | null>(null);
@@ -12,7 +12,10 @@ export function useSyncTriggers(engine: Engine | null) {
     const stop = engine.start();
     const stopNetwork = onNetworkChange(() => void engine.sync());
     // Leaving the app counts too: a cup saved a moment ago is handed over before iOS suspends it.
-    const appState = AppState.addEventListener('change', () => void engine.sync());
+    const appState = AppState.addEventListener('change', () => {
+      void refreshNetwork();
+      void engine.sync();
+    });
     return () => {
       stop();
       stopNetwork();

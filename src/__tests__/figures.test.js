@@ -1,0 +1,126 @@
+import {
+  confirm,
+  dialog,
+  field,
+  fill,
+  go,
+  lacks,
+  launch,
+  relaunch,
+  rows,
+  screen,
+  seed,
+  sees,
+  stored,
+  tap,
+  today,
+  within,
+} from './support/app';
+import { bean, brew, combinationsDiary, gear, recipe } from './support/records';
+
+const chart = () => screen.getAllByLabelText(/^Taste chart/)[0].props['aria-label'];
+
+test('check 7: A + X is ranked first at 4.5, and B + X second at 3.0', async () => {
+  const { all, a, x } = combinationsDiary();
+  await seed(...all, recipe('With cone', { gear: [x] }));
+  await launch(`/equipment/${x.id}`);
+  const [first, second] = screen.getAllByTestId('combination');
+  expect(first).toHaveTextContent(/^A \+ X2 brews.*4\.5$/);
+  expect(second).toHaveTextContent(/^B \+ X2 brews.*3\.0$/);
+  ['3.8', 'With cone'].forEach(sees);
+
+  await go(`/equipment/${a.id}`);
+  expect(
+    screen.getAllByTestId('combination').map((row) => Boolean(within(row).queryByText(/uses this item/))),
+  ).toEqual([true, false]);
+});
+
+test('gear is grouped by type', async () => {
+  await seed(gear('Spout', 'kettle'), gear('Cone', 'dripper'));
+  await launch('/gear');
+  expect(screen.getAllByText(/Dripper|Grinder|Kettle|Cone|Spout/).map(({ props }) => props.children)).toEqual(
+    ['Dripper', 'Cone', 'Kettle', 'Spout'],
+  );
+});
+
+test('deleting a grinder used in 3 brews says 3, and all 3 still open', async () => {
+  const [bag, mill] = [bean('Ridge'), gear('Mill', 'grinder')];
+  const cups = [1, 2, 3].map(() => brew(bag, { gear: [mill] }));
+  await seed(bag, mill, recipe('Daily', { gear: [mill] }), ...cups);
+  await launch(`/equipment/${mill.id}`);
+  await tap('Delete');
+  expect(dialog().getByText(/removed from 3 brews and 1 recipe/)).toBeTruthy();
+  await confirm('Delete');
+  expect([stored('brewEquipment'), stored('recipeEquipment')]).toEqual([[], []]);
+  for (const { id } of cups) {
+    await go(`/brew/${id}`);
+    sees('1:16.7');
+    lacks('Mill');
+  }
+});
+
+test('check 8: the profile appears with the third brew', async () => {
+  const bag = bean('Ridge');
+  await seed(bag, brew(bag, { aroma: 5 }), brew(bag, { aroma: 5 }));
+  await launch('/profile');
+  sees('Log a few more cups to see your profile');
+  await tap('Brews');
+  await tap('Brew again');
+  await tap('Overall 4 of 5');
+  await tap('Save');
+  await tap('Profile');
+  expect(chart()).toContain('Aroma 4.3');
+  sees('Shared traits need three beans with brews.');
+});
+
+test('periods follow local days, and a month without brews is a gap', async () => {
+  today('2027-01-06T12:00');
+  const bag = bean('Ridge');
+  const cup = (local, body) => brew(bag, { brewedAt: new Date(local).toISOString(), body });
+  await seed(
+    bag,
+    cup('2026-08-31T23:30', 1),
+    cup('2026-10-08T23:59', 2),
+    cup('2026-10-09T00:00', 4),
+    cup('2026-11-30T23:30', 5),
+  );
+  await launch('/profile');
+  expect(chart()).toContain('Body 3.0');
+  expect(field(/^Body: /).props['aria-label']).toBe('Body: Nov 2026 5.0, Oct 2026 3.0, Aug 2026 1.0');
+  expect(screen.getAllByTestId('chart-line')[0].props.d.replace(/[^ML]/g, '')).toBe('MML');
+  await tap('90 days');
+  expect(chart()).toContain('Body 4.5');
+  await tap('30 days');
+  sees('No brews in this period. Choose a longer one.');
+});
+
+test('top beans rank by count, then recency, and 3.46 is shown as 3.5 but not shared', async () => {
+  const [most, earlier, later, latest] = ['Most', 'Earlier', 'Later', 'Latest'].map((name) => bean(name));
+  const thirteen = Array.from({ length: 13 }, (_, cup) =>
+    brew(most, { sweetness: cup < 6 ? 4 : 3, aroma: 4 }),
+  );
+  const pair = (bag) => [3, 4].map((aroma) => brew(bag, { sweetness: 5, aroma }));
+  await seed(most, earlier, later, latest, ...thirteen, ...pair(earlier), ...pair(later), ...pair(latest));
+  await launch('/profile');
+  const card = screen.getByTestId('top-beans');
+  expect(card).toHaveTextContent(
+    /Most13 brewsLatest2 brewsLater2 brews.*Sweetness3\.55\.05\.0.*Shared traitsAroma$/,
+  );
+  expect(within(card).getAllByTestId('radar-series')).toHaveLength(3);
+});
+
+test('Delete all data needs the word, and tombstones every record', async () => {
+  await seed(...combinationsDiary().all, recipe('Daily'));
+  await launch('/settings');
+  await fill({ 'Type DELETE to confirm': 'delet' });
+  await tap('Delete all data');
+  expect(stored('brews')).toHaveLength(4);
+  await fill({ 'Type DELETE to confirm': 'DELETE ' });
+  await tap('Delete all data');
+  sees('All data deleted');
+  const collections = ['beans', 'recipes', 'equipment', 'brews', 'brewEquipment'];
+  expect(collections.flatMap(stored)).toEqual([]);
+  expect(collections.flatMap(rows)).toHaveLength(17);
+  await relaunch();
+  sees('No cups yet');
+});

@@ -1,0 +1,164 @@
+import { createAccount, putFile, recordsIn, textIn } from '../../__tests__/support/fakeICloud';
+import { bean, entries } from '../../__tests__/support/records';
+import { deleteAll } from '../../store/deleteCommands';
+import { createPhone, finish } from './phone';
+
+let account, phone;
+
+const namesIn = (where) => [...new Set(recordsIn(where).map(({ record }) => record.name))].sort();
+
+async function addAndSync(on, name, content) {
+  await on.addBean(name, content);
+  await on.sync();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  account = createAccount();
+  phone = await createPhone({ account });
+  await addAndSync(phone, 'First', { flavourNotes: 'secret' });
+});
+
+test('an install keeps to its own file across launches, and starts another at about 256 KB', async () => {
+  await phone.launch();
+  await addAndSync(phone, 'Second');
+  expect([...account.files.keys()]).toEqual([expect.stringMatching(/^diary-[\da-f-]{36}\.json$/)]);
+  await addAndSync(await createPhone({ account }), 'Other');
+  expect(account.files.size).toBe(2);
+
+  for (let bag = 0; bag < 12; bag++) await addAndSync(phone, 'Big', { flavourNotes: '커'.repeat(10_000) });
+  const sizes = [...account.files.values()].map(({ text }) => Buffer.byteLength(text) / 1024);
+  expect([sizes.length, Math.max(...sizes) > 256, Math.max(...sizes) < 290]).toEqual([3, true, true]);
+});
+
+test('a pass with nothing new reads and writes no file', async () => {
+  await phone.launch();
+  phone.drive.calls.length = 0;
+  await phone.sync();
+  expect(phone.drive.calls).toContain('readdir');
+  expect(phone.drive.calls.filter((call) => /readFile|writeFile/.test(call))).toEqual([]);
+});
+
+test('an open file that cannot be read is never overwritten', async () => {
+  const [[name, { text }]] = account.files;
+  phone.drive.faults.readFile = 'ERR_READ_ERROR';
+  await addAndSync(phone, 'Second');
+  expect([account.files.get(name).text, namesIn(account)]).toEqual([text, ['First', 'Second']]);
+});
+
+test('a write that timed out and lands late cannot undo a later one', async () => {
+  let land;
+  phone.drive.faults.writeFile = (write) => new Promise(() => (land = write));
+  await addAndSync(phone, 'Second');
+  expect(phone.report().syncState).toBe('error');
+  phone.drive.faults = {};
+  await addAndSync(phone, 'Third');
+  land();
+  phone.drive.deliver();
+  expect(namesIn(account)).toEqual(['First', 'Second', 'Third']);
+});
+
+test('a listing that hangs fails one pass only', async () => {
+  phone.drive.faults.readdir = 'hang';
+  await addAndSync(phone, 'Second');
+  expect(phone.report().syncState).toBe('error');
+  phone.drive.faults = {};
+  await phone.sync();
+  expect(namesIn(account)).toEqual(['First', 'Second']);
+});
+
+test('without a container iCloud is unavailable, not failing', async () => {
+  phone.drive.container = false;
+  await phone.sync();
+  expect(phone.report().syncState).toBe('unavailable');
+});
+
+test('a torn file is waiting, is left alone, and what it held is sent again', async () => {
+  const [name] = account.files.keys();
+  putFile(account, name, '{"format":1,"rec');
+  const fresh = await createPhone({ account });
+  await jest.advanceTimersByTimeAsync(10_000);
+  await fresh.sync();
+  expect(fresh.report()).toMatchObject({ restoring: true, syncState: 'syncing', damaged: true });
+  await phone.sync();
+  await fresh.sync();
+  expect([fresh.beanNames(), account.files.get(name).text]).toEqual([['First'], '{"format":1,"rec']);
+});
+
+test('a file in a newer format is reported and survives Delete all data', async () => {
+  putFile(account, 'diary-later.json', { format: 2, records: entries([bean('Future')]) });
+  await phone.run(deleteAll());
+  await phone.sync();
+  expect([phone.report().newerFormat, phone.beanNames(), account.files.has('diary-later.json')]).toEqual([
+    true,
+    [],
+    true,
+  ]);
+});
+
+test('a phone restored from a backup takes its own file, and sends what never arrived', async () => {
+  phone.drive.prompt = false;
+  await addAndSync(phone, 'Never uploaded');
+  const [[name, { text }]] = account.files;
+  const restored = await createPhone({ account, backupOf: phone });
+  await addAndSync(restored, 'New');
+  expect([account.files.get(name).text, namesIn(account)]).toEqual([
+    text,
+    ['First', 'Never uploaded', 'New'],
+  ]);
+});
+
+test('two phones that do share an open file each send again what the other overwrote', async () => {
+  const twin = await createPhone({ account, backupOf: phone, device: phone.device });
+  await twin.sync();
+  for (const one of [phone, twin]) one.drive.prompt = false;
+  await addAndSync(phone, 'Here');
+  await addAndSync(twin, 'There');
+  for (const one of [phone, twin]) Object.assign(one.drive, { prompt: true }).deliver();
+  for (const one of [phone, twin]) await one.sync();
+  expect(namesIn(account)).toEqual(['First', 'Here', 'There']);
+});
+
+test('on another account nothing is read or sent until the user agrees', async () => {
+  const other = createAccount();
+  await addAndSync(await createPhone({ account: other }), 'Theirs');
+  phone.drive.switchAccount(other);
+  await addAndSync(phone, 'Second');
+  expect([phone.report().paused, phone.beanNames(), namesIn(other)]).toEqual([
+    true,
+    ['First', 'Second'],
+    ['Theirs'],
+  ]);
+  await finish(phone.engine.uploadHere());
+  expect([phone.report().paused, namesIn(other)]).toEqual([false, ['First', 'Second', 'Theirs']]);
+});
+
+test('a paused sync resumes when its files are back', async () => {
+  phone.drive.switchAccount(createAccount());
+  await addAndSync(phone, 'Second');
+  phone.drive.switchAccount(account);
+  await phone.sync();
+  expect([phone.report().paused, namesIn(account)]).toEqual([false, ['First', 'Second']]);
+});
+
+test('Delete all data takes the notes out of iCloud, and clears another phone without a question', async () => {
+  const other = await createPhone({ account });
+  await addAndSync(other, 'Other', { flavourNotes: 'secret' });
+  await phone.sync();
+  await phone.run(deleteAll());
+  await addAndSync(other, 'Unseen');
+  await phone.sync();
+  expect(textIn(account)).not.toContain('secret');
+  await other.sync();
+  expect([other.report().paused, other.beanNames()]).toEqual([false, ['Unseen']]);
+  expect(textIn(account)).not.toContain('secret');
+});
+
+test('deleted notes that reach iCloud late are removed too', async () => {
+  const [[, { text }]] = account.files;
+  await phone.run(deleteAll());
+  await phone.sync();
+  putFile(account, 'diary-late.json', text);
+  await phone.sync();
+  expect([textIn(account).includes('secret'), phone.beanNames()]).toEqual([false, []]);
+});
