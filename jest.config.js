@@ -9,7 +9,7 @@ module.exports = {
   testMatch: ['<rootDir>/src/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(react-redux|immer|@reduxjs|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(react-redux|immer|@reduxjs|'),
   ),
   // The first test of a file waits for the whole app to be transformed.
   testTimeout: 120_000,

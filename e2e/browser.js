@@ -7,4 +7,10 @@ const launchOptions = {
 
 const phone = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
-module.exports = { launchOptions, phone };
+/** How to serve the exported build on this machine. */
+const serve = (port) => ({
+  command: `npx sirv dist-e2e --single --quiet --host 127.0.0.1 --port ${port}`,
+  url: `http://127.0.0.1:${port}`,
+});
+
+module.exports = { launchOptions, phone, serve };

@@ -12,7 +12,7 @@ import { selectContext } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Card, layout, Wrap } from '../ui/layout';
-import { RowCard } from '../ui/List';
+import { RowCard } from '../ui/RowCard';
 import { Page } from '../ui/Screen';
 import { SectionTitle, Text } from '../ui/Text';
 import { brewAgain, useBrewNames } from '../widgets/cupRows';

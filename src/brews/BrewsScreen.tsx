@@ -5,7 +5,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectNeedsAttention } from '../store/selectors';
 import { Button, RoundButton } from '../ui/Button';
 import { List, section } from '../ui/List';
-import { TabScreen } from '../ui/Screen';
+import { Controls, TabScreen } from '../ui/Screen';
 import { EmptyState, Notice } from '../ui/states';
 import { TimelineRow } from './TimelineRow';
 
@@ -46,7 +46,8 @@ export function BrewsScreen() {
       title={t('tab.index')}
       action={<RoundButton icon="plus" label={t('action.logBrew')} onPress={logBrew} />}
     >
-      <List sections={[timeline]} header={attention} />
+      {attention && <Controls>{attention}</Controls>}
+      <List sections={[timeline]} />
     </TabScreen>
   );
 }

@@ -4,7 +4,8 @@ import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectGear } from '../store/selectors';
 import { Button, RoundButton } from '../ui/Button';
-import { List, RowCard, section } from '../ui/List';
+import { List, section } from '../ui/List';
+import { RowCard } from '../ui/RowCard';
 import { TabScreen } from '../ui/Screen';
 import { EmptyState } from '../ui/states';
 
@@ -23,7 +24,7 @@ export function GearScreen() {
   }
   const groups = GEAR_TYPES.map((type) =>
     section(
-      'gear',
+      type,
       gear.filter((item) => item.type === type),
       {
         title: t(`gearType.${type}`),

@@ -4,13 +4,16 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { t } from '../i18n';
 import { Confirm } from './Confirm';
+import { useBrowserBack } from './useBrowserBack';
 
 /** Asks before a changed form is left, by Cancel or a swipe. Given `leave`, it stands down and calls it. */
 export function LeaveGuard({ leave }: { leave?: () => void }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState();
   const [asked, setAsked] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !leave, ({ data }) => setAsked(data.action));
+  const guarded = isDirty && !leave;
+  usePreventRemove(guarded, ({ data }) => setAsked(data.action));
+  useBrowserBack(guarded, () => navigation.goBack());
 
   const leaving = Boolean(leave);
   const onLeaving = useEffectEvent(() => leave?.());

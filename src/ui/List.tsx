@@ -1,39 +1,35 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
-import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
-import { Press } from './Press';
 import { KEYBOARD_AWARE, usePagePadding } from './Screen';
 import { Text } from './Text';
-import { color, radius, space, type } from './theme';
+import { space, type } from './theme';
 
-const FIRST_ROWS = 30;
+/** Enough to fill a large phone. Under a tall header, rows start below the screen. */
+const FIRST_ROWS = { plain: 8, underHeader: 2 };
+/** In screens: what is shown, and two more on either side. */
+const WINDOW = 5;
 
-type Entry = { key: string; kind: string; render: () => ReactElement };
+type Entry = { key: string; render: () => ReactElement };
 
-/** Yields up to `limit` entries, so that a list costs only as much as has been scrolled to. */
-export type Section = (limit: number) => Entry[];
+/** Entries are made when asked for, so a list costs only what is near the screen. */
+type Section = { count: number; at: (index: number) => Entry };
 
 export function section<T>(
-  kind: string,
+  name: string,
   items: readonly T[],
   row: { key: (item: T) => string; render: (item: T, index: number) => ReactElement; title?: string },
 ): Section {
-  const heading = {
-    key: `${kind} ${row.title}`,
-    kind: 'heading',
-    render: () => <ListHeading>{row.title}</ListHeading>,
+  const headings = row.title && items.length > 0 ? 1 : 0;
+  return {
+    count: headings + items.length,
+    at(position) {
+      const index = position - headings;
+      const item = items[index];
+      if (item === undefined) return { key: name, render: () => <ListHeading>{row.title}</ListHeading> };
+      return { key: `${name} ${row.key(item)}`, render: () => row.render(item, index) };
+    },
   };
-  return (limit) => [
-    ...(row.title && items.length > 0 ? [heading] : []),
-    ...items.slice(0, limit).map((item, index) => ({
-      key: `${kind} ${row.key(item)}`,
-      kind,
-      render: () => row.render(item, index),
-    })),
-  ];
 }
 
 export const ListHeading = ({ children }: { children: ReactNode }) => (
@@ -42,14 +38,17 @@ export const ListHeading = ({ children }: { children: ReactNode }) => (
   </PaperList.Subheader>
 );
 
+const countOf = (sections: Section[]) => sections.reduce((sum, { count }) => sum + count, 0);
+
+function entryAt([first, ...rest]: Section[], index: number): Entry {
+  return rest.length === 0 || index < first!.count ? first!.at(index) : entryAt(rest, index - first!.count);
+}
+
 const renderItem = ({ item }: { item: Entry }) => item.render();
-const keyExtractor = (entry: Entry) => entry.key;
-const getItemType = (entry: Entry) => entry.kind;
-// Otherwise a new first row would arrive above the top of the screen.
-const UNANCHORED = { disabled: true };
 
 type Props = {
   sections: Section[];
+  /** The cards of a detail page, above its rows. */
   header?: ReactNode;
   /** What to say when there are no rows. */
   empty?: string;
@@ -58,20 +57,21 @@ type Props = {
 };
 
 export function List({ sections, header, empty, showing }: Props) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
-  const list = useRef<FlashListRef<Entry>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [showing]);
-  const entries = sections.flatMap((entriesUpTo) => entriesUpTo(limit));
+  const list = useRef<VirtualizedList<Entry>>(null);
+  const shown = useRef(showing);
+  useEffect(() => {
+    if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shown.current = showing;
+  }, [showing]);
   return (
-    <FlashList
+    <VirtualizedList
       ref={list}
-      data={entries.slice(0, limit)}
+      data={sections}
+      getItemCount={countOf}
+      getItem={entryAt}
       renderItem={renderItem}
-      keyExtractor={keyExtractor}
-      getItemType={getItemType}
-      onEndReached={() => entries.length >= limit && setLimit(limit * 2)}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={UNANCHORED}
+      initialNumToRender={header ? FIRST_ROWS.underHeader : FIRST_ROWS.plain}
+      windowSize={WINDOW}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         empty ? (
@@ -86,56 +86,8 @@ export function List({ sections, header, empty, showing }: Props) {
   );
 }
 
-type RowProps = {
-  icon?: IconName;
-  title: string;
-  /** A line that matters more than the others. */
-  note?: string;
-  lines: (string | null | undefined)[];
-  trailing?: ReactNode;
-  onPress: () => void;
-};
-
-export function RowBody({ icon, title, note, lines, trailing }: Omit<RowProps, 'onPress'>) {
-  return (
-    <>
-      {icon && (
-        <View style={styles.tile}>
-          <Icon name={icon} />
-        </View>
-      )}
-      <View style={layout.fill}>
-        <Text variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {note && (
-          <Text variant="label" tone="accent">
-            {note}
-          </Text>
-        )}
-        {lines.filter(Boolean).map((line, index) => (
-          <Text key={index} variant="caption" numberOfLines={3}>
-            {line}
-          </Text>
-        ))}
-      </View>
-      {trailing}
-    </>
-  );
-}
-
-export function RowCard({ onPress, ...body }: RowProps) {
-  return (
-    <Press onPress={onPress} style={[layout.card, layout.row, styles.row]}>
-      <RowBody {...body} />
-    </Press>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   heading: { ...type.caps, paddingHorizontal: space.xs, paddingVertical: space.sm },
   empty: { padding: space.xl },
-  row: { gap: space.md, marginBottom: space.sm },
-  tile: { padding: space.sm, borderRadius: radius.field, backgroundColor: color.highlight },
 });

@@ -4,7 +4,8 @@ import { joined, ratioText } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectRecipeTallies } from '../store/selectors';
-import { RowCard, section } from '../ui/List';
+import { section } from '../ui/List';
+import { RowCard } from '../ui/RowCard';
 import { AverageTag } from './ScoreTag';
 
 export const openRecipe = ({ id }: Recipe) => router.push({ pathname: '/recipe/[id]', params: { id } });

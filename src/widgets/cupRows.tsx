@@ -6,7 +6,8 @@ import { joined, ratioText } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector, useRecord } from '../store/hooks';
 import { selectContext } from '../store/selectors';
-import { RowCard, section } from '../ui/List';
+import { section } from '../ui/List';
+import { RowCard } from '../ui/RowCard';
 import { ScoreTag } from './ScoreTag';
 
 export const openBrew = ({ id }: Brew) => router.navigate({ pathname: '/brew/[id]', params: { id } });

@@ -30,15 +30,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: screen,
-    measureFirstChildLayout: screen,
-    measureItemLayout: () => ({ ...screen(), height: 80 }),
-  };
-});
 
 // NetInfo's own JavaScript runs, reachability probe included.
 Object.assign(NativeModules.RNCNetInfo, { configure() {}, getCurrentState: async () => networkState() });

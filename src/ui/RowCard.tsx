@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Press } from './Press';
+import { Text } from './Text';
+import { color, radius, space } from './theme';
+
+type RowProps = {
+  icon?: IconName;
+  title: string;
+  /** A line that matters more than the others. */
+  note?: string;
+  lines: (string | null | undefined)[];
+  trailing?: ReactNode;
+  onPress: () => void;
+};
+
+export function RowBody({ icon, title, note, lines, trailing }: Omit<RowProps, 'onPress'>) {
+  return (
+    <>
+      {icon && (
+        <View style={styles.tile}>
+          <Icon name={icon} />
+        </View>
+      )}
+      <View style={layout.fill}>
+        <Text variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {note && (
+          <Text variant="label" tone="accent">
+            {note}
+          </Text>
+        )}
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="caption" numberOfLines={3}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      {trailing}
+    </>
+  );
+}
+
+export function RowCard({ onPress, ...body }: RowProps) {
+  return (
+    <Press onPress={onPress} style={[layout.card, layout.row, styles.row]}>
+      <RowBody {...body} />
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.md, marginBottom: space.sm },
+  tile: { padding: space.sm, borderRadius: radius.field, backgroundColor: color.highlight },
+});
