@@ -19,7 +19,7 @@ type Filter = (typeof FILTERS)[number];
 
 const addBean = () => router.navigate('/bean/new');
 
-export function BeansScreen() {
+export const BeansScreen = memo(function BeansScreen() {
   const hasBeans = useAppSelector((state) => selectBeans(state).length > 0);
   const [filter, setFilter] = useState<Filter>('active');
   const [query, setQuery] = useState('');
@@ -57,7 +57,7 @@ export function BeansScreen() {
       <BeanList filter={filter} query={settledQuery} />
     </TabScreen>
   );
-}
+});
 
 const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; query: string }) {
   const beans = useAppSelector(selectBeans);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { setupOf } from '../domain/comparison';
 import { brewForm, type BrewDraft } from '../domain/forms';
@@ -60,6 +61,8 @@ export function BrewEditor() {
 
 function BrewFields({ opened }: { opened?: Cup }) {
   const recipe = useRecipeSetup(useWatch<BrewDraft, 'recipeId'>({ name: 'recipeId' }));
+  // What lies below the screen is drawn a moment later.
+  const topDrawn = useDeferredValue(true, false);
   return (
     <>
       <Card>
@@ -74,12 +77,16 @@ function BrewFields({ opened }: { opened?: Cup }) {
           <Text>{recipe.steps}</Text>
         </Card>
       )}
-      <TasteSliders />
-      <GearSelect recipe={recipe} />
-      <Card>
-        <FormInput name="notes" kind="notes" label={t('field.notes')} />
-        <FormDate name="brewedAt" kind="moment" label={t('field.brewedAt')} />
-      </Card>
+      {topDrawn && (
+        <>
+          <TasteSliders />
+          <GearSelect recipe={recipe} />
+          <Card>
+            <FormInput name="notes" kind="notes" label={t('field.notes')} />
+            <FormDate name="brewedAt" kind="moment" label={t('field.brewedAt')} />
+          </Card>
+        </>
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { dayHeading, dayOf } from '../domain/dates';
+import { memo } from 'react';
+import { dayOf } from '../domain/dates';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectNeedsAttention } from '../store/selectors';
@@ -11,9 +12,9 @@ import { TimelineRow } from './TimelineRow';
 
 const logBrew = () => router.navigate('/brew/new');
 
-export function BrewsScreen() {
+export const BrewsScreen = memo(function BrewsScreen() {
   const cups = useAppSelector((state) => state.diary.timeline);
-  const today = useAppSelector((state) => state.session.today);
+
   const attention = useAppSelector(selectNeedsAttention) && (
     <Notice text={t('sync.attention')}>
       <Button kind="plain" label={t('sync.openSettings')} onPress={() => router.navigate('/settings')} />
@@ -35,10 +36,9 @@ export function BrewsScreen() {
   const timeline = section('cup', cups, {
     key: (cup) => cup.brew.id,
     render: ({ brew }, index) => {
-      const day = dayOf(brew.brewedAt);
       const newer = cups[index - 1];
-      const opensDay = !newer || dayOf(newer.brew.brewedAt) !== day;
-      return <TimelineRow brew={brew} newest={!newer} heading={opensDay ? dayHeading(day, today) : null} />;
+      const opensDay = !newer || dayOf(newer.brew.brewedAt) !== dayOf(brew.brewedAt);
+      return <TimelineRow brew={brew} newest={!newer} opensDay={opensDay} />;
     },
   });
   return (
@@ -50,4 +50,4 @@ export function BrewsScreen() {
       <List sections={[timeline]} />
     </TabScreen>
   );
-}
+});

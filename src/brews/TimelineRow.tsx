@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clockText, momentText } from '../domain/dates';
+import { clockText, dayHeading, dayOf, momentText } from '../domain/dates';
 import type { Brew } from '../domain/records';
 import { t } from '../i18n';
+import { useAppSelector } from '../store/hooks';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { ListHeading } from '../ui/List';
@@ -13,13 +14,14 @@ import { color, growth, radius, size, space } from '../ui/theme';
 import { brewAgain, openBrew, useBrewNames } from '../widgets/cupRows';
 import { ScoreTag } from '../widgets/ScoreTag';
 
-type Props = { brew: Brew; heading: string | null; newest: boolean };
+type Props = { brew: Brew; opensDay: boolean; newest: boolean };
 
-export const TimelineRow = memo(function TimelineRow({ brew, heading, newest }: Props) {
+export const TimelineRow = memo(function TimelineRow({ brew, opensDay, newest }: Props) {
   const { beanName, recipeName, howMade } = useBrewNames(brew);
+  const today = useAppSelector((state) => state.session.today);
   return (
     <View testID="brew-row">
-      {heading && <ListHeading>{heading}</ListHeading>}
+      {opensDay && <ListHeading>{dayHeading(dayOf(brew.brewedAt), today)}</ListHeading>}
       <View style={styles.row}>
         <Text variant="small" maxFontSizeMultiplier={growth.bar} style={styles.clock}>
           {clockText(brew.brewedAt)}

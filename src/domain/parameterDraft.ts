@@ -9,7 +9,7 @@ import { shownTemperature, type Units } from './units';
 import type { Method } from './vocabulary';
 import { clockParts, PARAMETER_FIELDS, type ParameterField } from './wording';
 
-export const INPUTS = {
+const INPUTS = {
   dose: ['dose'],
   water: ['water'],
   time: ['hours', 'minutes', 'seconds'],
@@ -25,8 +25,8 @@ const STORED_AS = {
   grind: 'grind',
 } as const;
 
-export type ParameterInput = (typeof INPUTS)[ParameterField][number];
-type Text = Record<ParameterInput, string>;
+export type InputName = (typeof INPUTS)[ParameterField][number];
+type Text = Record<InputName, string>;
 type Values = {
   [F in ParameterField as (typeof STORED_AS)[F]]: BrewParameters[(typeof STORED_AS)[F]] | null;
 };
@@ -62,6 +62,9 @@ const sameText = (field: ParameterField, a: Text, b: Text) =>
   INPUTS[field].every((input) => a[input] === b[input]);
 
 export const isBlank = (field: ParameterField, draft: Text) => INPUTS[field].every((input) => !draft[input]);
+
+/** Hours are for cold brew, and for any time that already has some. */
+export const showsHours = (draft: ParameterDraft) => draft.method === 'cold_brew' || draft.hours !== '';
 
 export function readDraft(draft: ParameterDraft) {
   const untouched = textOf(draft.source, draft.units);
@@ -115,14 +118,17 @@ export function withField(draft: ParameterDraft, field: ParameterField, from: Br
 export const draftOf = (from: BrewParameters, units: Units): ParameterDraft =>
   PARAMETER_FIELDS.reduce((draft, field) => withField(draft, field, from), blankDraft(from.method, units));
 
-export function withTyped(draft: ParameterDraft, input: ParameterInput, text: string): ParameterDraft {
+export function withTyped(draft: ParameterDraft, input: InputName, text: string): ParameterDraft {
   const next = { ...draft, [input]: text };
   if (input === 'water') return settled(next);
   return input === 'dose' ? { ...next, ratio: null } : next;
 }
 
 /** Where water was typed first, the first ratio is known only once the dose field is left. */
-export const withDoseLeft = (draft: ParameterDraft) => (draft.earlier ? draft : settled(draft));
+export const withDoseLeft = (draft: ParameterDraft) => ({
+  ...draft,
+  earlier: draft.earlier ?? proportionOf(draft),
+});
 
 export function withRatio(draft: ParameterDraft, text: string): ParameterDraft {
   const { value } = readRatio(text);

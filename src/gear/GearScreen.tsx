@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { GEAR_TYPES } from '../domain/vocabulary';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
@@ -11,7 +12,7 @@ import { EmptyState } from '../ui/states';
 
 const addGear = () => router.navigate('/equipment/new');
 
-export function GearScreen() {
+export const GearScreen = memo(function GearScreen() {
   const gear = useAppSelector(selectGear);
   if (gear.length === 0) {
     return (
@@ -48,4 +49,4 @@ export function GearScreen() {
       <List sections={groups} />
     </TabScreen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type { Cup } from '../domain/records';
 import { CUPS_FOR_PROFILE, cupsInPeriod, PERIODS, tallyOf, type Period } from '../domain/statistics';
 import { t } from '../i18n';
@@ -15,7 +15,7 @@ import { TasteRadar } from '../widgets/TasteRadar';
 import { MonthlyCard } from './MonthlyCard';
 import { TopBeansCard } from './TopBeansCard';
 
-export function ProfileScreen() {
+export const ProfileScreen = memo(function ProfileScreen() {
   const cups = useAppSelector(selectAllCups);
   const settings = (
     <RoundButton
@@ -40,7 +40,7 @@ export function ProfileScreen() {
       )}
     </TabScreen>
   );
-}
+});
 
 function PeriodCard({ cups }: { cups: readonly Cup[] }) {
   const [period, setPeriod] = useState<Period>('all');

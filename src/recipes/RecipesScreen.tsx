@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { STATUSES, type Status } from '../domain/vocabulary';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
@@ -11,7 +11,7 @@ import { EmptyState } from '../ui/states';
 import { recipeSection } from '../widgets/RecipeRow';
 import { addRecipe, compare } from './routes';
 
-export function RecipesScreen() {
+export const RecipesScreen = memo(function RecipesScreen() {
   const recipes = useAppSelector(selectRecipes);
   const [filter, setFilter] = useState<Status | 'all'>('all');
   if (recipes.length === 0) {
@@ -43,4 +43,4 @@ export function RecipesScreen() {
       <List sections={[recipeSection(shown)]} showing={filter} empty={t('recipe.noneInStatus')} />
     </TabScreen>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../store/hooks';
 import { color } from '../ui/theme';
 import { RestoreScreen } from './RestoreScreen';
+import { stackLayout } from './screenLayouts';
 
 // Every screen is pushed, never presented: a native modal would cover dialogs, sheets and toasts.
 export function Navigation() {
@@ -11,6 +12,7 @@ export function Navigation() {
   if (restoring) return <RestoreScreen />;
   return (
     <Stack
+      screenLayout={stackLayout}
       screenOptions={{
         headerShown: false,
         contentStyle: { backgroundColor: color.page },

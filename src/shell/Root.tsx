@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
-import { loadHistory } from '../store/load';
+import { loadRest } from '../store/load';
 import { EngineContext, useSyncTriggers } from '../sync/useSyncTriggers';
 import { paperTheme } from '../ui/paperTheme';
 import { color } from '../ui/theme';
@@ -21,7 +21,7 @@ export function Root() {
     boot()
       .then((booted) => {
         setApp(booted);
-        return booted.store.dispatch(loadHistory());
+        return booted.store.dispatch(loadRest());
       })
       .catch((error: unknown) => setFailure({ error }));
   }, []);

@@ -1,10 +1,15 @@
 import { Tabs as RouterTabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { t } from '../i18n';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 import { color, growth, radius, shadow, size, space } from '../ui/theme';
+import { tabLayout } from './screenLayouts';
+
+// The default on the iPhone. In a browser, hidden tabs would otherwise still be laid out.
+enableScreens();
 
 const TABS = [
   ['index', 'cup'],
@@ -17,6 +22,7 @@ const TABS = [
 export function Tabs() {
   return (
     <RouterTabs
+      screenLayout={tabLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: color.page } }}
     >

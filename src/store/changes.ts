@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { nextStamp, now, tombstoneOf } from '../domain/merge';
 import type { Collection, Content, Live, StoredRecord, SyncRecord } from '../domain/records';
 import { find, gearIdsOf, linksOf, OWNER_FIELD, type Diary, type LinkCollection } from './diary';
+import { newId } from './ids';
 
 // Builders of the records that a command writes.
 
@@ -51,5 +51,5 @@ export function relinked(
   );
   const link = (equipmentId: string) =>
     ({ [OWNER_FIELD[collection]]: ownerId, equipmentId }) as Content<LinkCollection>;
-  return [...added.map((id) => created(collection, randomUUID(), link(id))), ...removed(collection, dropped)];
+  return [...added.map((id) => created(collection, newId(), link(id))), ...removed(collection, dropped)];
 }

@@ -3,7 +3,7 @@ import { readRecord, type Brew, type Live, type SyncRecord } from '../domain/rec
 import { parseJson } from './json';
 
 const FORMAT = 1;
-const NEWEST_BREWS = 30;
+const NEWEST_BREWS = 20;
 const PAGE = 1000;
 
 export class NewerDatabaseError extends Error {}
@@ -33,10 +33,11 @@ const SELECT = 'SELECT rowid AS position, collection, id, body FROM records';
 const FIRST_SCREEN = `
   WITH newest AS (
     ${SELECT} WHERE collection = 'brews' AND lookup IS NOT NULL ORDER BY lookup DESC LIMIT ${NEWEST_BREWS}
-  )
-  ${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment')
-  UNION ALL SELECT * FROM newest
-  UNION ALL ${SELECT} WHERE collection = 'brewEquipment' AND lookup IN (SELECT id FROM newest)`;
+  ), valid AS (SELECT body FROM newest WHERE json_valid(body))
+  SELECT * FROM newest
+  UNION ALL ${SELECT} WHERE collection = 'brewEquipment' AND lookup IN (SELECT id FROM newest)
+  UNION ALL ${SELECT} WHERE collection = 'beans' AND id IN (SELECT body ->> 'beanId' FROM valid)
+  UNION ALL ${SELECT} WHERE collection = 'recipes' AND id IN (SELECT body ->> 'recipeId' FROM valid)`;
 
 // One statement is atomic without a transaction, which the browser's SQLite cannot overlap.
 const WRITE = `
@@ -68,8 +69,13 @@ export async function openDatabase(name: string) {
     );
 
   return {
-    /** Everything but the brews, then the newest brews with their links. */
+    /** The newest brews, with their links, beans and recipes. */
     firstScreen: () => db.getAllAsync<Row>(FIRST_SCREEN),
+    shelf: () =>
+      db.getAllAsync<Row>(
+        `${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment')`,
+      ),
+    isEmpty: async () => (await db.getAllAsync(`${SELECT} WHERE collection != 'meta' LIMIT 1`)).length === 0,
     // The plus keeps SQLite walking the table in order rather than sorting an index for each page.
     brewPage: pageAfter(`+collection IN ('brews', 'brewEquipment')`),
     queuePage: pageAfter('queued = 1'),

@@ -1,14 +1,14 @@
-import { randomUUID } from 'expo-crypto';
 import { justAfter, now, tombstoneOf } from '../domain/merge';
 import { COLLECTIONS, type SyncRecord } from '../domain/records';
 import { removed } from './changes';
 import type { Meta } from './database';
 import { entriesOf, find, linksOf, liveIn, type Diary, type LinkCollection } from './diary';
-import { loadHistory } from './load';
+import { newId } from './ids';
+import { loadRest } from './load';
 import type { Command } from './state';
 import { commit } from './write';
 
-/** What Delete all data leaves for sync, which clears from iCloud the deleted records written `upTo` then. */
+/** What Delete all data leaves for sync, which clears from iCloud deleted records created `upTo` then. */
 export type Wipe = { id: string; upTo: string };
 export const WIPE_KEY = 'wipe';
 
@@ -16,7 +16,7 @@ export const WIPE_KEY = 'wipe';
 const deletion =
   (plan: (diary: Diary) => SyncRecord[], meta?: () => Meta): Command =>
   async (dispatch) => {
-    await dispatch(loadHistory());
+    await dispatch(loadRest());
     await dispatch(commit(plan, meta?.()));
   };
 
@@ -60,7 +60,7 @@ export const deleteGear = (id: string) =>
 function wipeOf(diary: Diary): Wipe {
   const stamps = entriesOf(diary).map(({ record }) => record.updatedAt);
   const latest = stamps.reduce((a, b) => (a > b ? a : b), now());
-  return { id: randomUUID(), upTo: latest };
+  return { id: newId(), upTo: latest };
 }
 
 export const deleteAll = (): Command => (dispatch, getState) =>

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import type { RecipeSetup } from '../domain/prefill';
 import type { Bean, Brew, Collection, Content, Cup, Gear, Live, SyncRecord } from '../domain/records';
 import { created, edited, relinked } from './changes';
 import { find, type Diary } from './diary';
+import { newId } from './ids';
 import { beanAdded, type Command } from './state';
 import { commit } from './write';
 
@@ -37,20 +37,20 @@ function savedWithGear<C extends keyof typeof LINKS>(
 export const saveBean =
   (content: Content<'beans'>, opened?: Bean): Command =>
   async (dispatch) => {
-    const id = opened?.id ?? randomUUID();
+    const id = opened?.id ?? newId();
     await dispatch(commit((diary) => saved(diary, 'beans', id, content, opened)));
     if (!opened) dispatch(beanAdded(id));
   };
 
 export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
-  commit((diary) => saved(diary, 'equipment', randomUUID(), content, opened));
+  commit((diary) => saved(diary, 'equipment', newId(), content, opened));
 
 export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
   commit((diary) =>
     savedWithGear(
       diary,
       'brews',
-      opened?.brew.id ?? randomUUID(),
+      opened?.brew.id ?? newId(),
       content,
       opened && { record: opened.brew, gearIds: opened.gearIds },
     ),
@@ -60,7 +60,7 @@ export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
 export const saveRecipe =
   (content: WithGear<'recipes'>, from: { opened?: RecipeSetup; brewId?: string }): Command<string> =>
   async (dispatch) => {
-    const id = from.opened?.id ?? randomUUID();
+    const id = from.opened?.id ?? newId();
     const opened = from.opened && { record: from.opened.recipe, gearIds: from.opened.gearIds };
     await dispatch(
       commit((diary) => {

@@ -39,7 +39,8 @@ export const selectContext = select(
 );
 
 /** Every cup, or null while older ones are still being read. All counts and averages start here. */
-export const selectAllCups = (state: State) => (state.session.whole ? state.diary.timeline : null);
+export const selectAllCups = (state: State) =>
+  state.session.stage === 'whole' ? state.diary.timeline : null;
 
 export const selectRecipeTallies = select(
   [selectAllCups],

@@ -16,15 +16,21 @@ import { createTurns } from './turns';
 /** A row that failed validation. It stays in the database as it is. */
 export type UnreadableRow = { collection: Collection; id: string };
 
-type Loaded<T> = T & { unreadable: UnreadableRow[] };
+/**
+ * How much of the diary has been read: the newest cups, then every bean, recipe and piece of gear,
+ * then every cup. Nothing may be counted or averaged before it is whole.
+ */
+type Stage = 'newest' | 'shelf' | 'whole';
 
-export const firstScreenLoaded = createAction<Loaded<{ records: SyncRecord[] }>>('diary/firstScreenLoaded');
+type Loaded<T> = T & { stage: Stage; unreadable: UnreadableRow[] };
+
+export const rowsLoaded = createAction<Loaded<{ records: SyncRecord[] }>>('diary/rowsLoaded');
 export const historyLoaded = createAction<Loaded<{ history: Diary }>>('diary/historyLoaded');
 export const recordsWritten = createAction<{ records: SyncRecord[]; own: boolean }>('diary/recordsWritten');
 
 // A plain reducer: Immer would walk and freeze every record.
 function diary(state = emptyDiary, action: UnknownAction): Diary {
-  if (firstScreenLoaded.match(action) || recordsWritten.match(action)) {
+  if (rowsLoaded.match(action) || recordsWritten.match(action)) {
     return withRecords(state, action.payload.records);
   }
   return historyLoaded.match(action) ? withHistory(state, action.payload.history) : state;
@@ -32,8 +38,7 @@ function diary(state = emptyDiary, action: UnknownAction): Diary {
 
 type Session = {
   today: Day;
-  /** False while older brews are still being read: nothing may be counted or averaged yet. */
-  whole: boolean;
+  stage: Stage;
   unreadable: Record<string, UnreadableRow>;
   /** Counts the user's own writes, so that sync can follow them. */
   ownWrites: number;
@@ -45,7 +50,7 @@ const session = createSlice({
   name: 'session',
   initialState: (): Session => ({
     today: dayOf(Date.now()),
-    whole: false,
+    stage: 'newest',
     unreadable: {},
     ownWrites: 0,
     addedBeanId: null,
@@ -66,12 +71,11 @@ const session = createSlice({
         for (const entry of payload.records)
           delete state.unreadable[keyOf(entry.collection, entry.record.id)];
       })
-      .addCase(historyLoaded, (state) => {
-        state.whole = true;
-      })
+
       .addMatcher(
-        (action) => firstScreenLoaded.match(action) || historyLoaded.match(action),
+        (action) => rowsLoaded.match(action) || historyLoaded.match(action),
         (state, { payload }: PayloadAction<Loaded<unknown>>) => {
+          state.stage = payload.stage;
           for (const row of payload.unreadable) state.unreadable[keyOf(row.collection, row.id)] = row;
         },
       ),
@@ -119,7 +123,7 @@ export const { dayChanged, beanAdded } = session.actions;
 export const { unitsChanged } = units.actions;
 export const { syncReported } = sync.actions;
 
-type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; history?: Promise<void> };
+type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; rest?: Promise<void> };
 
 export const createStore = (db: Database) =>
   configureStore({

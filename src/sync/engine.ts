@@ -1,6 +1,6 @@
 import { now } from '../domain/merge';
 import type { Database } from '../store/database';
-import { loadHistory } from '../store/load';
+import { loadRest } from '../store/load';
 import { reportPass } from '../store/settings';
 import { syncReported, type Store, type SyncReport } from '../store/state';
 import { merge } from '../store/write';
@@ -29,7 +29,7 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     db.readMeta(RESTORING_KEY),
   ]);
   const report = () => store.getState().sync;
-  const isEmpty = () => Object.values(store.getState().diary.records).every((table) => table.size === 0);
+
   const neverPulled = () => exchange.bookmark().cursor === null;
 
   async function setRestoring(restoring: boolean) {
@@ -42,7 +42,7 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
 
   async function pass(): Promise<Partial<SyncReport>> {
     // A merge has to know every record that the phone holds.
-    await store.dispatch(loadHistory());
+    await store.dispatch(loadRest());
     const status = await exchange.status();
     if (status !== 'available') {
       if (neverPulled() || status === 'unavailable') await setRestoring(false);
@@ -50,7 +50,7 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     }
     const page = await exchange.run();
     firstAnswerAt ??= Date.now();
-    const patient = isEmpty() && Date.now() - firstAnswerAt < EMPTY_CLOUD_PATIENCE_MS;
+    const patient = Date.now() - firstAnswerAt < EMPTY_CLOUD_PATIENCE_MS && (await db.isEmpty());
     if (page.foreign || (page.complete && !patient)) await setRestoring(false);
     if (page.foreign) return { syncState: 'error', paused: true };
     return {
@@ -93,7 +93,7 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
   }
 
   store.dispatch(syncReported({ syncState: 'syncing' }));
-  await setRestoring(interrupted === true || (neverPulled() && isEmpty()));
+  await setRestoring(interrupted === true || (neverPulled() && (await db.isEmpty())));
 
   return {
     sync,

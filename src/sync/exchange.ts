@@ -12,7 +12,7 @@ import { withTimeout } from './time';
 const CALL_TIMEOUT_MS = 60_000;
 const PURGE_TIMEOUT_MS = 600_000;
 /** Records merged in one write. A save waits for one such write at most. */
-const BATCH = 1000;
+const BATCH = 2000;
 /** A pass sends and reads back this often at most, so a cloud that drops writes cannot hold it. */
 const ROUNDS = 3;
 const SKIPPED_KEPT = 1000;
@@ -51,7 +51,7 @@ export async function createExchange(store: Store, db: Database, cloud: SyncStor
         if (skipped.size > 0) skipped.delete(keyOfBad(entry));
         const ours = held(diary(), entry);
         if (!ours || !beats(ours, entry.record)) seen?.add(keyFor(entry));
-        else if (wipe && ours.deletedAt && !entry.record.deletedAt && entry.record.updatedAt <= wipe.upTo) {
+        else if (wipe && ours.deletedAt && !entry.record.deletedAt && ours.createdAt <= wipe.upTo) {
           purgeDue = true;
         }
         records.push(entry);

@@ -34,11 +34,9 @@ const topWithin = (field: View, content: View) =>
 export function Editor<Draft extends FieldValues, Values, Result>(props: Props<Draft, Values, Result>) {
   const { title, schema, draft, save, home, afterSave = () => goBack(home), children } = props;
   const [defaultValues] = useState(() => draft() as DefaultValues<Draft>);
-  const form = useForm<Draft, unknown, Values>({
-    defaultValues,
-    resolver: zodResolver(schema),
-    shouldFocusError: false,
-  });
+  const options = { defaultValues, resolver: zodResolver(schema), shouldFocusError: false };
+  // Fields subscribe to the form's state themselves. Passing it down as well would redraw them all.
+  const [form] = useState({ ...useForm<Draft, unknown, Values>(options) });
   const [saved, setSaved] = useState<{ result: Result }>();
   const [failure, setFailure] = useState<string>();
   const [refusals, setRefusals] = useState(0);
@@ -80,7 +78,9 @@ export function Editor<Draft extends FieldValues, Values, Result>(props: Props<D
     if (busy.current) return;
     busy.current = true;
     Keyboard.dismiss();
-    void form.handleSubmit(write, refuse)();
+    // `handleSubmit` redraws every field twice, which is worth it only to show their messages.
+    const { data } = schema.safeParse(form.getValues());
+    void (data ? write(data) : form.handleSubmit(write, refuse)());
   }
 
   const header = (

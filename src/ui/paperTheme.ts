@@ -1,11 +1,11 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { color, font } from './theme';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme = {
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: font.bold, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: color.accent,
     onPrimary: color.card,
     secondaryContainer: color.highlight,

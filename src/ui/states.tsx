@@ -34,6 +34,12 @@ export const Loading = () => (
   <ActivityIndicator aria-label={t('loading')} color={color.accent} style={styles.loading} />
 );
 
+export const LoadingScreen = () => (
+  <Screen>
+    <Loading />
+  </Screen>
+);
+
 export function MissingScreen() {
   return (
     <Screen>

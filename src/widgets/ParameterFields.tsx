@@ -1,22 +1,19 @@
-import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { memo, useCallback, useState } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { differences, type Setup } from '../domain/comparison';
 import {
-  INPUTS,
   isBlank,
   keepOffer,
   proportionOf,
   readDraft,
+  showsHours,
   valuesOf,
-  withDoseLeft,
   withField,
-  withRatio,
-  withTyped,
+  type InputName,
   type ParameterDraft,
-  type ParameterInput,
 } from '../domain/parameterDraft';
 import { ratioOf } from '../domain/ratio';
-import { METHODS } from '../domain/vocabulary';
+import { METHODS, type Method } from '../domain/vocabulary';
 import { amountText, parameterText, ratioText, type ParameterField } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
@@ -24,35 +21,50 @@ import { selectContext } from '../store/selectors';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { useFormField } from '../ui/formFields';
-import { Input, type InputProps } from '../ui/Input';
 import { Card, Column, Wrap } from '../ui/layout';
 import { optionsOf } from '../ui/pickerProps';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
+import { ParameterInput, type EditDraft } from './ParameterInput';
 import { RestoreChip } from './RestoreChip';
 import { RatioFigure } from './SetupCard';
 
-const HOUR = 3600;
 const METHOD_OPTIONS = optionsOf(METHODS, (method) => t(`method.${method}`));
+
+const MethodSelect = memo(function MethodSelect({ value, edit }: { value: Method; edit: EditDraft }) {
+  const choose = (method: Method) => edit((draft) => ({ ...draft, method }));
+  return <Select label={t('field.method')} value={value} options={METHOD_OPTIONS} onChange={choose} />;
+});
+
+const fieldOf = (name: InputName | 'ratio') =>
+  name === 'hours' || name === 'minutes' || name === 'seconds' ? 'time' : name;
 
 /** The parameters of the surrounding editor's form. Given a recipe, departures show its values. */
 export function ParameterFields({ recipe }: { recipe?: Setup }) {
+  const { getValues } = useFormContext<{ parameters: ParameterDraft }>();
   const { value: draft, onChange } = useFormField<ParameterDraft>('parameters');
   const { isSubmitted } = useFormState({ name: 'parameters' });
   const context = useAppSelector(selectContext);
-  const [typingIn, setTypingIn] = useState<ParameterField | 'ratio' | null>(null);
+  const [typingIn, setTypingIn] = useState<InputName | 'ratio' | null>(null);
+  const edit = useCallback<EditDraft>(
+    (change) => onChange(change(getValues('parameters'))),
+    [onChange, getValues],
+  );
 
   const readings = readDraft(draft);
   const proportion = proportionOf(draft);
   const offer = keepOffer(draft);
   const departures = recipe ? differences(recipe, { ...recipe, ...valuesOf(draft) }, context) : [];
   const waterUnit = t(`unit.${draft.units.waterUnit}`);
+  const isEspresso = draft.method === 'espresso';
+  const text = { ...draft, ratio: draft.ratio ?? (proportion ? ratioOf(proportion).toFixed(1) : '') };
 
   // Before Save, a field is judged only once it has been filled and left.
-  const problemIn = (field: ParameterField | 'ratio') =>
-    isSubmitted || (typingIn !== field && (field === 'ratio' || !isBlank(field, draft)))
-      ? readings[field].problem
-      : undefined;
+  function problemIn(field: ParameterField | 'ratio') {
+    const isLeft = !typingIn || fieldOf(typingIn) !== field;
+    const isFilled = field === 'ratio' || !isBlank(field, draft);
+    return isSubmitted || (isLeft && isFilled) ? readings[field].problem : undefined;
+  }
 
   const restore = (field: ParameterField | 'method') =>
     recipe &&
@@ -65,59 +77,33 @@ export function ParameterFields({ recipe }: { recipe?: Setup }) {
       />
     );
 
-  const column = (field: ParameterField | 'ratio', input: InputProps, caption = input.label) => (
-    <Column key={input.label}>
-      <Field label={caption}>
-        <Input
+  function column(name: InputName | 'ratio', unit?: string, caption?: string) {
+    const field = fieldOf(name);
+    return (
+      <Column>
+        <ParameterInput
+          {...{ name, unit, caption, edit }}
+          value={text[name]}
           invalid={Boolean(problemIn(field))}
-          {...input}
-          onFocus={() => setTypingIn(field)}
-          onBlur={() => {
-            setTypingIn(null);
-            if (field === 'dose' && !draft.earlier) onChange(withDoseLeft(draft));
-          }}
+          onTyping={setTypingIn}
         />
-      </Field>
-      {field !== 'ratio' && field !== 'time' && restore(field)}
-    </Column>
-  );
-
-  const typed = (name: ParameterInput, kind: InputProps['kind'], unit?: string): InputProps => ({
-    kind,
-    unit,
-    label: t(`field.${name}`),
-    value: draft[name],
-    onChangeText: (text) => onChange(withTyped(draft, name, text)),
-  });
-
-  const isEspresso = draft.method === 'espresso';
-  const showsHours =
-    draft.method === 'cold_brew' || draft.hours !== '' || (draft.source.timeSec ?? 0) >= HOUR;
+        {field !== 'ratio' && field !== 'time' && restore(field)}
+      </Column>
+    );
+  }
 
   return (
     <Card>
       <Field>
-        {' '}
-        <Select
-          label={t('field.method')}
-          value={draft.method}
-          options={METHOD_OPTIONS}
-          onChange={(method) => onChange({ ...draft, method })}
-        />{' '}
-        {restore('method')}{' '}
+        <MethodSelect value={draft.method} edit={edit} />
+        {restore('method')}
       </Field>
       <RatioFigure text={proportion ? ratioText(proportion) : t('parameters.noRatio')} />
       <Field problems={[problemIn('dose'), problemIn('water'), problemIn('ratio')]}>
         <Wrap>
-          {column('dose', typed('dose', 'decimal', t('unit.g')))}
-          {column('water', typed('water', 'decimal', waterUnit), isEspresso ? t('field.yield') : undefined)}
-          {column('ratio', {
-            kind: 'decimal',
-            label: t('field.ratio'),
-            prefix: t('parameters.ratioPrefix'),
-            value: draft.ratio ?? (proportion ? ratioOf(proportion).toFixed(1) : ''),
-            onChangeText: (text) => onChange(withRatio(draft, text)),
-          })}
+          {column('dose', t('unit.g'))}
+          {column('water', waterUnit, isEspresso ? t('field.yield') : undefined)}
+          {column('ratio')}
         </Wrap>
       </Field>
       {offer && (
@@ -132,15 +118,15 @@ export function ParameterFields({ recipe }: { recipe?: Setup }) {
       {isEspresso && <Text variant="caption">{t('parameters.yield')}</Text>}
       <Field problems={[problemIn('temperature'), problemIn('grind')]}>
         <Wrap>
-          {column('temperature', typed('temperature', 'decimal', t(`unit.${draft.units.tempUnit}`)))}
-          {column('grind', typed('grind', 'code'))}
+          {column('temperature', t(`unit.${draft.units.tempUnit}`))}
+          {column('grind')}
         </Wrap>
       </Field>
       <Field problems={[problemIn('time')]}>
         <Wrap>
-          {INPUTS.time
-            .slice(showsHours ? 0 : 1)
-            .map((part) => column('time', typed(part, 'whole', t(`unit.${part}`))))}
+          {(showsHours(draft) || typingIn === 'hours') && column('hours', t('unit.hours'))}
+          {column('minutes', t('unit.minutes'))}
+          {column('seconds', t('unit.seconds'))}
         </Wrap>
         {restore('time')}
       </Field>

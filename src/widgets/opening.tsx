@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAppSelector } from '../store/hooks';
-import { Screen } from '../ui/Screen';
-import { Loading, MissingScreen } from '../ui/states';
+import { LoadingScreen, MissingScreen } from '../ui/states';
 
 export const useParams = <Name extends string = 'id'>() =>
   useLocalSearchParams() as Partial<Record<Name, string>>;
@@ -16,11 +15,6 @@ export function useAsOpened<T>(record: T | undefined): T | undefined {
 
 /** Stands in for the screen of a record that is not there, or not read yet. */
 export function Absent() {
-  const whole = useAppSelector((state) => state.session.whole);
-  if (whole) return <MissingScreen />;
-  return (
-    <Screen>
-      <Loading />
-    </Screen>
-  );
+  const whole = useAppSelector((state) => state.session.stage === 'whole');
+  return whole ? <MissingScreen /> : <LoadingScreen />;
 }

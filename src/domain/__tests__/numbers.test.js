@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RANGE } from '../limits';
 import { ratioOf, waterAt, waterKeeping } from '../ratio';
 import { emptyTally, meanText } from '../statistics';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bean, brew, entries, gear } from '../../__tests__/support/records';
 import { query } from '../../__tests__/support/sqlite';
 import { readRecord } from '../../domain/records';

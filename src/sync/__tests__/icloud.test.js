@@ -155,10 +155,14 @@ test('Delete all data takes the notes out of iCloud, and clears another phone wi
 });
 
 test('deleted notes that reach iCloud late are removed too', async () => {
-  const [[, { text }]] = account.files;
+  const [{ collection, record }] = recordsIn(account);
+  const updatedAt = new Date().toISOString();
   await phone.run(deleteAll());
   await phone.sync();
-  putFile(account, 'diary-late.json', text);
+  putFile(account, 'diary-late.json', {
+    format: 1,
+    records: [{ collection, record: { ...record, updatedAt } }],
+  });
   await phone.sync();
   expect([textIn(account).includes('secret'), phone.beanNames()]).toEqual([false, []]);
 });

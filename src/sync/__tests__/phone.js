@@ -5,7 +5,7 @@ import { bean } from '../../__tests__/support/records';
 import { disk, putOnDisk, query } from '../../__tests__/support/sqlite';
 import { openDatabase } from '../../store/database';
 import { liveIn } from '../../store/diary';
-import { loadFirstScreen, loadHistory } from '../../store/load';
+import { loadFirstScreen, loadRest } from '../../store/load';
 import { saveBean } from '../../store/saveCommands';
 import { createStore } from '../../store/state';
 import { createEngine } from '../engine';
@@ -51,7 +51,7 @@ export async function createPhone({
       const db = through(await openDatabase(file));
       const store = createStore(db);
       await store.dispatch(loadFirstScreen());
-      await store.dispatch(loadHistory());
+      await store.dispatch(loadRest());
       const syncStore = cloud ?? iCloudOn(phone.drive, db, device, through(phone.drive.api));
       Object.assign(phone, { store, engine: await createEngine(store, db, syncStore) });
     },

@@ -1,0 +1,47 @@
+import { useNavigationState } from 'expo-router/react-navigation';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
+import { useAppSelector, useAppStore } from '../store/hooks';
+import type { Store } from '../store/state';
+import { LoadingScreen } from '../ui/states';
+
+type Props = { route: { key: string; name: string }; children: ReactElement };
+
+/** Only Brews can be drawn from the newest cups alone. The rest wait for beans, recipes and gear. */
+function AfterShelf({ route, children }: Props) {
+  const opensAtOnce = route.name === '(tabs)' || route.name === 'index';
+  const ready = useAppSelector((state) => opensAtOnce || state.session.stage !== 'newest');
+  return ready ? children : <LoadingScreen />;
+}
+
+/** The same store, with subscribers that can be put to sleep and catch up on waking. */
+function sleeper(store: Store) {
+  const listeners = new Set<() => void>();
+  const notify = () => listeners.forEach((listener) => listener());
+  const subscribe = (listener: () => void) => {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
+  const wake = () => {
+    notify();
+    return store.subscribe(notify);
+  };
+  return { store: { ...store, subscribe }, wake };
+}
+
+/** Hidden tabs stay mounted. Without this, each save would redo all of their statistics. */
+function WhileCurrent({ route, children }: Props) {
+  const root = useAppStore();
+  const [{ store, wake }] = useState(() => sleeper(root));
+  const current = useNavigationState((state) => state.routes[state.index]?.key === route.key);
+  useLayoutEffect(() => (current ? wake() : undefined), [current, wake]);
+  return <Provider store={store}>{children}</Provider>;
+}
+
+export const stackLayout = (props: Props) => <AfterShelf {...props} />;
+
+export const tabLayout = (props: Props) => (
+  <WhileCurrent route={props.route}>
+    <AfterShelf {...props} />
+  </WhileCurrent>
+);
