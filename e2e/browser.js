@@ -9,7 +9,7 @@ const phone = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
 /** How to serve the exported build on this machine. */
 const serve = (port) => ({
-  command: `npx sirv dist-e2e --single --quiet --host 127.0.0.1 --port ${port}`,
+  command: `npx sirv dist-e2e --single --quiet --maxage 3600 --host 127.0.0.1 --port ${port}`,
   url: `http://127.0.0.1:${port}`,
 });
 

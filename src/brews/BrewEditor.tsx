@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
+
 import { useWatch } from 'react-hook-form';
 import { setupOf } from '../domain/comparison';
 import { brewForm, type BrewDraft } from '../domain/forms';
@@ -13,7 +13,7 @@ import { selectContext } from '../store/selectors';
 import type { State } from '../store/state';
 import { Editor } from '../ui/Editor';
 import { FormDate, FormInput } from '../ui/formFields';
-import { Card } from '../ui/layout';
+import { BelowTheFold, Card } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { GearSelect } from '../widgets/GearSelect';
 import { Absent, useAsOpened, useParams } from '../widgets/opening';
@@ -61,8 +61,7 @@ export function BrewEditor() {
 
 function BrewFields({ opened }: { opened?: Cup }) {
   const recipe = useRecipeSetup(useWatch<BrewDraft, 'recipeId'>({ name: 'recipeId' }));
-  // What lies below the screen is drawn a moment later.
-  const topDrawn = useDeferredValue(true, false);
+
   return (
     <>
       <Card>
@@ -77,16 +76,14 @@ function BrewFields({ opened }: { opened?: Cup }) {
           <Text>{recipe.steps}</Text>
         </Card>
       )}
-      {topDrawn && (
-        <>
-          <TasteSliders />
-          <GearSelect recipe={recipe} />
-          <Card>
-            <FormInput name="notes" kind="notes" label={t('field.notes')} />
-            <FormDate name="brewedAt" kind="moment" label={t('field.brewedAt')} />
-          </Card>
-        </>
-      )}
+      <BelowTheFold>
+        <TasteSliders />
+        <GearSelect recipe={recipe} />
+        <Card>
+          <FormInput name="notes" kind="notes" label={t('field.notes')} />
+          <FormDate name="brewedAt" kind="moment" label={t('field.brewedAt')} />
+        </Card>
+      </BelowTheFold>
     </>
   );
 }

@@ -24,11 +24,10 @@ export function rankCombinations(cups: readonly Cup[], context: Pick<Context, 'g
   };
 
   // Years of cups share a few sets of gear, so each set is examined once.
-  const sets = new Map<string, Combination[]>();
+  const sets = new Map<readonly string[], Combination[]>();
   for (const { brew, gearIds } of cups) {
-    const key = gearIds.join();
-    const used = sets.get(key) ?? pairsIn(gearIds);
-    sets.set(key, used);
+    let used = sets.get(gearIds);
+    if (!used) sets.set(gearIds, (used = pairsIn(gearIds)));
     for (const { tally } of used) addTo(tally, brew);
   }
 

@@ -6,7 +6,7 @@ import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectAllCups } from '../store/selectors';
 import { RoundButton } from '../ui/Button';
-import { Card } from '../ui/layout';
+import { BelowTheFold, Card } from '../ui/layout';
 import { Page, TabScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { EmptyState, Loading } from '../ui/states';
@@ -35,7 +35,9 @@ export const ProfileScreen = memo(function ProfileScreen() {
         <Page>
           <PeriodCard cups={cups} />
           <MonthlyCard cups={cups} />
-          <TopBeansCard cups={cups} />
+          <BelowTheFold>
+            <TopBeansCard cups={cups} />
+          </BelowTheFold>
         </Page>
       )}
     </TabScreen>

@@ -8,8 +8,8 @@ import { Text } from '../ui/Text';
 import { color, growth, radius, shadow, size, space } from '../ui/theme';
 import { tabLayout } from './screenLayouts';
 
-// The default on the iPhone. In a browser, hidden tabs would otherwise still be laid out.
-enableScreens();
+// In a browser, hidden tabs would otherwise still be laid out.
+if (Platform.OS === 'web') enableScreens();
 
 const TABS = [
   ['index', 'cup'],

@@ -61,9 +61,18 @@ export const entriesOf = (diary: Diary, collections = COLLECTIONS): SyncRecord[]
 export const linksOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
   diary.links[collection].get(ownerId) ?? [];
 
-/** Two phones can each link the same gear, so links are read as a set. */
-export const gearIdsOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
-  [...new Set(linksOf(diary, collection, ownerId).map((link) => link.equipmentId))].sort();
+const gearSets = new Map<string, readonly string[]>();
+
+/**
+ * Two phones can each link the same gear, so links are read as a set. Equal sets are one array:
+ * years of cups share a few, and they can be compared by identity.
+ */
+export function gearIdsOf(diary: Diary, collection: LinkCollection, ownerId: string): readonly string[] {
+  const ids = [...new Set(linksOf(diary, collection, ownerId).map((link) => link.equipmentId))].sort();
+  const key = ids.join('\n');
+  if (!gearSets.has(key)) gearSets.set(key, ids);
+  return gearSets.get(key)!;
+}
 
 export const cupOf = (diary: Diary, brew: Brew): Cup => ({
   brew,

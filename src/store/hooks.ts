@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import type { Collection, Cup } from '../domain/records';
 import { cupOf, find } from './diary';
 import { recipeSetupOf, selectAllCups } from './selectors';
@@ -14,26 +14,17 @@ type Id = string | null | undefined;
 export const useRecord = <C extends Collection>(collection: C, id: Id) =>
   useAppSelector((state) => find(state.diary, collection, id));
 
-const sameGear = (a?: { gearIds: readonly string[] }, b?: { gearIds: readonly string[] }) =>
-  a?.gearIds.join() === b?.gearIds.join();
-
 export const useCup = (id: Id) =>
-  useAppSelector(
-    ({ diary }) => {
-      const brew = find(diary, 'brews', id);
-      return brew && cupOf(diary, brew);
-    },
-    (a, b) => a?.brew === b?.brew && sameGear(a, b),
-  );
+  useAppSelector(({ diary }) => {
+    const brew = find(diary, 'brews', id);
+    return brew && cupOf(diary, brew);
+  }, shallowEqual);
 
 export const useRecipeSetup = (id: Id) =>
-  useAppSelector(
-    ({ diary }) => {
-      const recipe = find(diary, 'recipes', id);
-      return recipe && recipeSetupOf(diary, recipe);
-    },
-    (a, b) => a?.recipe === b?.recipe && sameGear(a, b),
-  );
+  useAppSelector(({ diary }) => {
+    const recipe = find(diary, 'recipes', id);
+    return recipe && recipeSetupOf(diary, recipe);
+  }, shallowEqual);
 
 const BELONGS = {
   bean: (cup: Cup, id: string) => cup.brew.beanId === id,

@@ -7,8 +7,14 @@ import type { SelectProps } from './pickerProps';
 import { color, size, space, type } from './theme';
 
 export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
+  // Bare options: a book of recipes makes hundreds, and Picker.Item costs several times more.
   const items = useMemo(
-    () => options.map((option) => <Picker.Item key={option.value} {...option} />),
+    () =>
+      options.map((option) => (
+        <option key={option.value} value={option.value}>
+          {option.label}
+        </option>
+      )),
     [options],
   );
   return (

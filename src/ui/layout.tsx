@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { SectionTitle } from './Text';
 import { color, radius, shadow, size, space } from './theme';
@@ -23,6 +23,10 @@ export function Column({ least = size.column, span = 1, children }: ColumnProps)
   const flexBasis = span * least * fontScale + (span - 1) * space.sm;
   return <View style={[layout.column, { flexBasis, flexGrow: span }]}>{children}</View>;
 }
+
+/** Draws its children a moment after what is on screen. */
+export const BelowTheFold = ({ children }: { children: ReactNode }) =>
+  useDeferredValue(true, false) && children;
 
 export const layout = StyleSheet.create({
   card: {
