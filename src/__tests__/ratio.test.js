@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import {
   choose,
   field,
@@ -44,6 +45,14 @@ test('a decimal comma is saved with the field still focused', async () => {
   await tap('Save');
   sees(/1:16\.1/);
   expect(stored('recipes')[0].doseG).toBe(15.5);
+});
+
+test('tapping a number selects it', async () => {
+  await newRecipe();
+  TextInput.prototype.setSelection.mockClear();
+  fireEvent(field('Water'), 'focus');
+  fireEvent(field('Grind'), 'focus');
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, 3]]);
 });
 
 test('changing the dose leaves the water, and offers to keep the ratio', async () => {

@@ -47,7 +47,7 @@ function BeanPage({ bean }: { bean: Bean }) {
             {t('bean.markFinished')}
           </Text>
           <Switch
-            aria-label={t('bean.markFinished')}
+            accessibilityLabel={t('bean.markFinished')}
             value={bean.finished}
             onValueChange={(finished) => void attempted(dispatch(amend('beans', bean, { finished })))}
           />

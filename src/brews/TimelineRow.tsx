@@ -9,8 +9,8 @@ import { layout } from '../ui/layout';
 import { ListHeading } from '../ui/List';
 import { RowBody } from '../ui/RowCard';
 import { Press } from '../ui/Press';
-import { Text } from '../ui/Text';
-import { color, growth, radius, size, space } from '../ui/theme';
+import { BAR_TEXT, Text } from '../ui/Text';
+import { color, radius, size, space } from '../ui/theme';
 import { brewAgain, openBrew, useBrewNames } from '../widgets/cupRows';
 import { ScoreTag } from '../widgets/ScoreTag';
 
@@ -23,7 +23,7 @@ export const TimelineRow = memo(function TimelineRow({ brew, opensDay, newest }:
     <View testID="brew-row">
       {opensDay && <ListHeading>{dayHeading(dayOf(brew.brewedAt), today)}</ListHeading>}
       <View style={styles.row}>
-        <Text variant="small" maxFontSizeMultiplier={growth.bar} style={styles.clock}>
+        <Text variant="small" {...BAR_TEXT} style={styles.clock}>
           {clockText(brew.brewedAt)}
         </Text>
         <View style={styles.track}>

@@ -9,8 +9,8 @@ import { Field } from '../ui/Field';
 import { useFormField } from '../ui/formFields';
 import { Card, layout } from '../ui/layout';
 import { Press } from '../ui/Press';
-import { Text } from '../ui/Text';
-import { color, growth, radius, size, space } from '../ui/theme';
+import { BAR_TEXT, Text } from '../ui/Text';
+import { color, radius, size, space } from '../ui/theme';
 
 const { min, max } = RANGE.score;
 const SCORES = Array.from({ length: max - min + 1 }, (_, step) => min + step);
@@ -49,16 +49,17 @@ function TasteSlider({ attribute }: { attribute: Attribute }) {
   const label = t(`attribute.${attribute}`);
   return (
     <View style={layout.row}>
-      <Text variant="label" aria-hidden maxFontSizeMultiplier={growth.bar} style={styles.name}>
+      <Text variant="label" aria-hidden {...BAR_TEXT} style={styles.name}>
         {label}
       </Text>
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         accessibilityUnits={t('taste.outOf', { max })}
-        accessibilityIncrements={SCORES.map(String)}
+        // Indexed by the value, so it starts at 0.
+        accessibilityIncrements={[0, ...SCORES].map(String)}
         minimumValue={min}
         maximumValue={max}
         step={1}

@@ -4,8 +4,8 @@ import { enableScreens } from 'react-native-screens';
 import { t } from '../i18n';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
-import { Text } from '../ui/Text';
-import { color, growth, radius, shadow, size, space } from '../ui/theme';
+import { BAR_TEXT, Text } from '../ui/Text';
+import { color, radius, shadow, size, space } from '../ui/theme';
 import { tabLayout } from './screenLayouts';
 
 // In a browser, hidden tabs would otherwise still be laid out.
@@ -49,11 +49,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.tab, current && styles.current]}
             >
               <Icon name={icon} tint={current ? color.accent : color.secondary} />
-              <Text
-                variant="small"
-                tone={current ? 'accent' : 'secondary'}
-                maxFontSizeMultiplier={growth.bar}
-              >
+              <Text variant="small" tone={current ? 'accent' : 'secondary'} {...BAR_TEXT}>
                 {t(`tab.${name}`)}
               </Text>
             </Press>

@@ -12,8 +12,8 @@ import { LeaveGuard } from './LeaveGuard';
 import { goBack } from './navigation';
 import { Controls, Page, Screen } from './Screen';
 import { Notice } from './states';
-import { Text } from './Text';
-import { growth, space } from './theme';
+import { BAR_TEXT, Text } from './Text';
+import { space } from './theme';
 import { reasonOf, toast } from './toast';
 
 type Props<Draft, Values, Result> = {
@@ -86,7 +86,7 @@ export function Editor<Draft extends FieldValues, Values, Result>(props: Props<D
   const header = (
     <>
       <Button inBar kind="outline" label={t('action.cancel')} onPress={() => goBack(home)} />
-      <Text variant="title" role="heading" center maxFontSizeMultiplier={growth.bar} style={layout.fill}>
+      <Text variant="title" role="heading" center {...BAR_TEXT} style={layout.fill}>
         {title}
       </Text>
       <Button inBar label={t('action.save')} onPress={submit} />

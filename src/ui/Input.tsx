@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fieldStyles } from './Field';
 import { Text } from './Text';
 import { color, size, space } from './theme';
@@ -51,6 +51,9 @@ export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, on
         style={[fieldStyles.input, styles.bare, kind === 'notes' && styles.notes]}
         onFocus={(event) => {
           setFocused(true);
+          // On iOS `selectTextOnFocus` acts when code focuses the field, but not reliably when a finger does.
+          if (Platform.OS === 'ios' && 'selectTextOnFocus' in KINDS[kind])
+            input.current?.setSelection(0, rest.value?.length ?? 0);
           onFocus?.(event);
         }}
         onBlur={(event) => {

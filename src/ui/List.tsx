@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { Platform, StyleSheet, View, VirtualizedList } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
-import { KEYBOARD_AWARE, usePagePadding } from './Screen';
+import { usePagePadding } from './Screen';
 import { Text } from './Text';
 import { space, type } from './theme';
 
@@ -81,7 +81,9 @@ export function List({ sections, header, empty, showing }: Props) {
         ) : null
       }
       contentContainerStyle={usePagePadding()}
-      {...KEYBOARD_AWARE}
+      keyboardShouldPersistTaps="handled"
+      // A browser would also dismiss it when a search sends the list to its top.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
-import { chart, color, font, size } from './theme';
+import { chart, color, font, growth } from './theme';
 
-const { width, height, radius, labelGap, lineHeight, fontSize } = chart.radar;
+const { width, height, radius, labelGap } = chart.radar;
 
 type Props = {
   /** Each axis has a name and, under it, an optional figure. */
@@ -16,6 +16,8 @@ type Props = {
 };
 
 export function Radar({ axes, series, max, description, small }: Props) {
+  const scale = Math.min(useWindowDimensions().fontScale, growth.chart);
+  const [fontSize, lineHeight] = [chart.radar.fontSize * scale, chart.radar.lineHeight * scale];
   const point = (axis: number, value: number) => {
     const angle = (2 * Math.PI * axis) / axes.length;
     const reach = (radius * value) / max;
@@ -96,6 +98,6 @@ export function Swatch({ index }: { index: number }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: size.page * 0.65, aspectRatio: width / height, alignSelf: 'center' },
+  frame: { width: '100%', maxWidth: chart.radar.large, aspectRatio: width / height, alignSelf: 'center' },
   small: { maxWidth: chart.radar.small },
 });

@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,8 +6,8 @@ import { t } from '../i18n';
 import { RoundButton } from './Button';
 import { layout } from './layout';
 import { goBack } from './navigation';
-import { SectionTitle, Text } from './Text';
-import { color, growth, size, space } from './theme';
+import { BAR_TEXT, SectionTitle, Text } from './Text';
+import { color, size, space } from './theme';
 
 const UnderTabBar = createContext(false);
 
@@ -33,7 +33,7 @@ type Props = { title: string; action?: ReactNode; children: ReactNode };
 export function TabScreen({ title, action, children }: Props) {
   const header = (
     <>
-      <Text variant="heading" role="heading" style={layout.fill}>
+      <Text variant="heading" role="heading" {...BAR_TEXT} style={layout.fill}>
         {title}
       </Text>
       {action}
@@ -50,7 +50,7 @@ export function StackScreen({ title, action, home, children }: Props & { home?: 
   const header = (
     <>
       <RoundButton label={t('action.back')} kind="plain" icon="back" onPress={() => goBack(home)} />
-      <SectionTitle maxFontSizeMultiplier={growth.bar} style={layout.fill}>
+      <SectionTitle {...BAR_TEXT} style={layout.fill}>
         {title}
       </SectionTitle>
       {action}
@@ -64,17 +64,14 @@ export const Controls = ({ children }: { children: ReactNode }) => (
   <View style={styles.controls}>{children}</View>
 );
 
-export const KEYBOARD_AWARE = {
-  automaticallyAdjustKeyboardInsets: true,
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'interactive',
-} as const;
-
 export function Page({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       ref={ref}
-      {...KEYBOARD_AWARE}
+      // A number pad that opens on another screen would scroll this one by its own height.
+      automaticallyAdjustKeyboardInsets={useIsFocused()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[usePagePadding(), layout.stack, layout.grow]}
     >
       {children}
@@ -88,7 +85,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     minHeight: size.target + 2 * space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -5,6 +5,9 @@ import type { SelectProps } from './pickerProps';
 import { Sheet } from './Sheet';
 import { color, type } from './theme';
 
+/** Characters that fit across the wheel. What tells two bags apart comes at the end of a label. */
+const ONE_LINE = 32;
+
 export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
   const [spunTo, setSpunTo] = useState<T | null>(null);
   // A wheel shows its first row for a value it does not have, so that row is what Done means.
@@ -30,6 +33,8 @@ export function Select<T extends string>({ label, value, options, onChange, prob
         >
           <Picker
             testID="wheel"
+            accessibilityLabel={label}
+            numberOfLines={options.some((option) => option.label.length > ONE_LINE) ? 2 : 1}
             selectedValue={spunTo}
             onValueChange={setSpunTo}
             itemStyle={{ ...type.input, color: color.text }}

@@ -15,6 +15,9 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props) 
   );
 }
 
+/** For text in a place of fixed width: it grows a little, and shrinks rather than wraps. */
+export const BAR_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: growth.bar };
+
 export const SectionTitle = (props: TextProps) => <Text variant="caps" role="heading" {...props} />;
 
 const variants = StyleSheet.create(type);

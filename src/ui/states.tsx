@@ -31,7 +31,12 @@ export function EmptyState({ icon, title, body, children }: Props) {
 }
 
 export const Loading = () => (
-  <ActivityIndicator aria-label={t('loading')} color={color.accent} style={styles.loading} />
+  <ActivityIndicator
+    accessible
+    accessibilityLabel={t('loading')}
+    color={color.accent}
+    style={styles.loading}
+  />
 );
 
 export const LoadingScreen = () => (

@@ -35,7 +35,7 @@ export const size = {
   badge: 96,
   dot: 10,
   spine: 2,
-  clock: 40,
+  clock: 44,
   tabBar: 64,
   /** The narrowest a field may be before its row wraps, at the normal text size. */
   column: 76,
@@ -71,8 +71,8 @@ export const type = {
   },
 } satisfies Record<string, TextStyle>;
 
-/** How far text may grow with the system size: bars have a fixed width, and figures start large. */
-export const growth = { bar: 1.25, figure: 1.5 };
+/** How far text may grow with the system size: bars and charts have a fixed width, and figures start large. */
+export const growth = { bar: 1.25, chart: 1.2, figure: 1.5 };
 
 export const motion = { pressedScale: 0.97, spring: { damping: 18, stiffness: 320, mass: 0.6 } };
 
@@ -85,7 +85,16 @@ export const chart = {
   fillOpacity: 0.14,
   stroke: 2.25,
   marker: 3,
-  radar: { width: 320, height: 268, radius: 92, labelGap: 10, lineHeight: 16, fontSize: 13.5, small: 264 },
+  radar: {
+    width: 320,
+    height: 268,
+    radius: 92,
+    labelGap: 8,
+    lineHeight: 16,
+    fontSize: 13.5,
+    small: 280,
+    large: 364,
+  },
   line: { width: 320, height: 60, inset: 6, markersUpTo: 24 },
   swatch: { width: 28, height: 10 },
 };

@@ -8,7 +8,7 @@ import { section } from '../ui/List';
 import { RowCard } from '../ui/RowCard';
 import { AverageTag } from './ScoreTag';
 
-export const openRecipe = ({ id }: Recipe) => router.push({ pathname: '/recipe/[id]', params: { id } });
+export const openRecipe = ({ id }: Recipe) => router.navigate({ pathname: '/recipe/[id]', params: { id } });
 
 export function RecipeRow({ recipe, note }: { recipe: Recipe; note?: string }) {
   const tally = useAppSelector((state) => selectRecipeTallies(state)?.get(recipe.id));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NativeModules } from 'react-native';
+import { NativeModules, TextInput } from 'react-native';
 import { networkState, resetIphone } from './iphone';
 import { loadSqlite, resetDisk } from './sqlite';
 
@@ -33,6 +33,8 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 // NetInfo's own JavaScript runs, reachability probe included.
 Object.assign(NativeModules.RNCNetInfo, { configure() {}, getCurrentState: async () => networkState() });
+
+TextInput.prototype.setSelection = jest.fn();
 
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) delete Intl[name];

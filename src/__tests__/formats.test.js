@@ -1,0 +1,63 @@
+// The fixtures are what release 1.0.0 wrote. Every later release must open them; never regenerate them.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { field, go, lacks, launch, sees, tap } from './support/app';
+import { createAccount, createPhoneDrive, putFile, textIn } from './support/fakeICloud';
+import { iphone } from './support/iphone';
+import { putOnDisk } from './support/sqlite';
+
+const CLOUD_FILE = 'diary-6a7bc9a4-efdc-4eae-86cf-4637a55c7807.json';
+const fixture = (name) => readFileSync(join(__dirname, 'fixtures/format-1', name));
+
+function signIn() {
+  const account = createAccount();
+  putFile(account, CLOUD_FILE, fixture(CLOUD_FILE).toString());
+  iphone.drive = createPhoneDrive(account);
+  return account;
+}
+
+async function expectWholeDiary() {
+  await tap(/예가체프/);
+  ['V60 · 5 Jan 2027, 08:15', '18.3 g', '250 g', '3:00', '93.3 °C', '16', 'Mill', 'Bright', '★ 4'].forEach(
+    sees,
+  );
+  expect(field(/Taste chart/).props['aria-label']).toContain('Acidity 5');
+  await tap(/Daily v2/);
+  await tap(/Changed here/);
+  ['Bloom first', 'Go-to', 'Mill'].forEach(sees);
+  await go('/beans');
+  lacks('Deleted');
+  await tap(/예가체프/);
+  [
+    'Corner Roastery · Ethiopia',
+    /^28 December 2026/,
+    'Other · Wet-hulled',
+    '250 g',
+    'Market',
+    'Peach',
+  ].forEach(sees);
+  await go('/gear');
+  await tap(/Mill/);
+  ['Grinder · Mk 2', 'Light roasts'].forEach(sees);
+  await go('/settings');
+  lacks(/could not be read|Update the app/);
+}
+
+test('a format-1 database opens whole', async () => {
+  putOnDisk('diary.db', fixture('diary.db'));
+  await launch();
+  await expectWholeDiary();
+});
+
+test('a format-1 iCloud file restores whole', async () => {
+  signIn();
+  await launch();
+  await expectWholeDiary();
+});
+
+test('a format-1 database still sends its queue', async () => {
+  putOnDisk('diary.db', fixture('diary.db'));
+  const account = signIn();
+  await launch();
+  expect(textIn(account)).toContain('Still queued');
+});
