@@ -1,4 +1,5 @@
-const { execSync } = require('node:child_process');
+const { execSync, spawn } = require('node:child_process');
+const { setTimeout: pause } = require('node:timers/promises');
 
 const launchOptions = {
   executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
@@ -13,4 +14,15 @@ const serve = (port) => ({
   url: `http://127.0.0.1:${port}`,
 });
 
-module.exports = { launchOptions, phone, serve };
+/** Runs a script against the exported build, then ends the process. */
+async function withServer(port, script) {
+  const { command, url } = serve(port);
+  const server = spawn(command, { shell: true, detached: true, stdio: 'ignore' });
+  process.on('exit', () => process.kill(-server.pid));
+  process.on('SIGINT', () => process.exit(130));
+  while (!(await fetch(url).catch(() => null))) await pause(200);
+  await script(url);
+  process.exit();
+}
+
+module.exports = { launchOptions, phone, serve, withServer };

@@ -2,7 +2,7 @@ import { gearOf, onlyGrinder, type Context } from './comparison';
 import type { Cup, Gear } from './records';
 import { addTo, emptyTally, meanOf, type Tally } from './statistics';
 
-export type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
+type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
 
 const CUPS_PER_PAIR = 2;
 

@@ -9,7 +9,7 @@ export type Day = string;
 
 export const dayOf = (moment: Date | string | number): Day => lightFormat(moment, 'yyyy-MM-dd');
 
-export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(parseISO(to), parseISO(from));
+const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(parseISO(to), parseISO(from));
 
 export const dayText = (day: Day) => format(parseISO(day), t('date.day'));
 export const clockText = (instant: string) => lightFormat(instant, t('date.clock'));

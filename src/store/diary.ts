@@ -33,7 +33,7 @@ export const emptyDiary: Diary = {
   timeline: [],
 };
 
-export const isLive = <C extends Collection>(record: StoredRecord | undefined): record is Live<C> =>
+const isLive = <C extends Collection>(record: StoredRecord | undefined): record is Live<C> =>
   record?.deletedAt === null;
 
 export function find<C extends Collection>(diary: Diary, collection: C, id: string | null | undefined) {

@@ -3,7 +3,7 @@ import type { SyncRecord } from '../domain/records';
 import type { SyncStore } from './SyncStore';
 import { pause } from './time';
 
-export type MemoryCloud = { reachedAt: string; json: string }[];
+type MemoryCloud = { reachedAt: string; json: string }[];
 
 const EPOCH = new Date(0).toISOString();
 

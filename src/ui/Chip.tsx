@@ -30,7 +30,7 @@ const TAGS = {
   quiet: ['page', 'secondary'],
 } as const;
 
-export type TagKind = keyof typeof TAGS;
+type TagKind = keyof typeof TAGS;
 
 export function Tag({ label, kind = 'quiet' }: { label: string; kind?: TagKind }) {
   const [ground, tone] = TAGS[kind];

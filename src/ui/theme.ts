@@ -24,7 +24,6 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { field: 14, card: 22, pill: 999 };
 
 export const size = {
-  hairline: 1,
   border: 1.5,
   target: 44,
   field: 48,
