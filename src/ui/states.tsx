@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   body: { marginBottom: space.sm },
   loading: { flexGrow: 1, padding: space.xl },
   notice: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,
