@@ -26,7 +26,7 @@ function BeanPage({ bean }: { bean: Bean }) {
   const { id, roastDate, process, weightG } = bean;
   const dispatch = useAppDispatch();
   const cups = useCupsOf('bean', id);
-  const today = useAppSelector((state) => state.session.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const header = (
     <>
       <DetailTitle name={bean.name} caption={joined([bean.roaster, bean.origin])} />

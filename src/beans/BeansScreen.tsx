@@ -61,7 +61,7 @@ export const BeansScreen = memo(function BeansScreen() {
 
 const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; query: string }) {
   const beans = useAppSelector(selectBeans);
-  const today = useAppSelector((state) => state.session.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const search = useMemo(
     () => beanSearch(beans.filter((bean) => bean.finished === (filter === 'finished'))),
     [beans, filter],

@@ -15,7 +15,7 @@ export function BeanChoice({ openedWith = '' }: { openedWith?: string }) {
   const field = useFormField<string>('beanId');
   const beans = useAppSelector(selectBeans);
 
-  const addedId = useAppSelector((state) => state.session.addedBeanId);
+  const addedId = useAppSelector((state) => state.runtime.addedBeanId);
   const [addedEarlier] = useState(addedId);
   const choose = useEffectEvent(field.onChange);
   useEffect(() => {

@@ -18,7 +18,7 @@ type Props = { brew: Brew; opensDay: boolean; newest: boolean };
 
 export const TimelineRow = memo(function TimelineRow({ brew, opensDay, newest }: Props) {
   const { beanName, recipeName, howMade } = useBrewNames(brew);
-  const today = useAppSelector((state) => state.session.today);
+  const today = useAppSelector((state) => state.runtime.today);
   return (
     <View testID="brew-row">
       {opensDay && <ListHeading>{dayHeading(dayOf(brew.brewedAt), today)}</ListHeading>}

@@ -46,7 +46,7 @@ export const ProfileScreen = memo(function ProfileScreen() {
 
 function PeriodCard({ cups }: { cups: readonly Cup[] }) {
   const [period, setPeriod] = useState<Period>('all');
-  const today = useAppSelector((state) => state.session.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const tally = useMemo(() => tallyOf(cupsInPeriod(cups, period, today)), [cups, period, today]);
   return (
     <Card title={t('profile.yourTaste')}>

@@ -14,7 +14,7 @@ export function SyncCard() {
   const { syncState, lastSyncAt, paused, newerFormat, damaged, skipped } = useAppSelector(
     (state) => state.sync,
   );
-  const unreadable = useAppSelector((state) => Object.keys(state.session.unreadable).length);
+  const unreadable = useAppSelector((state) => Object.keys(state.runtime.unreadable).length);
   const shown = paused ? 'paused' : syncState;
   return (
     <Card title={t('sync.title')}>

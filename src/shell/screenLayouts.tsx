@@ -10,7 +10,7 @@ type Props = { route: { key: string; name: string }; children: ReactElement };
 /** Only Brews can be drawn from the newest cups alone. The rest wait for beans, recipes and gear. */
 function AfterShelf({ route, children }: Props) {
   const opensAtOnce = route.name === '(tabs)' || route.name === 'index';
-  const ready = useAppSelector((state) => opensAtOnce || state.session.stage !== 'newest');
+  const ready = useAppSelector((state) => opensAtOnce || state.runtime.stage !== 'newest');
   return ready ? children : <LoadingScreen />;
 }
 

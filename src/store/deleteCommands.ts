@@ -68,7 +68,7 @@ export const deleteAll = (): Command => (dispatch, getState) =>
     deletion(
       (diary) => [
         ...COLLECTIONS.flatMap((collection) => removed(collection, liveIn(diary.records[collection]))),
-        ...Object.values(getState().session.unreadable).map(({ collection, id }) => ({
+        ...Object.values(getState().runtime.unreadable).map(({ collection, id }) => ({
           collection,
           record: tombstoneOf({ id, createdAt: now(), updatedAt: now() }),
         })),

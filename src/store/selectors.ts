@@ -40,7 +40,7 @@ export const selectContext = select(
 
 /** Every cup, or null while older ones are still being read. All counts and averages start here. */
 export const selectAllCups = (state: State) =>
-  state.session.stage === 'whole' ? state.diary.timeline : null;
+  state.runtime.stage === 'whole' ? state.diary.timeline : null;
 
 export const selectRecipeTallies = select(
   [selectAllCups],
@@ -60,8 +60,8 @@ export const recipeSetupOf = (diary: Diary, recipe: Recipe): RecipeSetup => ({
   gearIds: gearIdsOf(diary, 'recipeEquipment', recipe.id),
 });
 
-export const selectNeedsAttention = ({ sync, session }: State) =>
-  sync.paused || sync.newerFormat || Object.keys(session.unreadable).length > 0;
+export const selectNeedsAttention = ({ sync, runtime }: State) =>
+  sync.paused || sync.newerFormat || Object.keys(runtime.unreadable).length > 0;
 
 export const selectRecipesUsing = select(
   [selectRecipes, (state) => state.diary.links.recipeEquipment, (_, gearId: string) => gearId],

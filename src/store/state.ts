@@ -36,7 +36,7 @@ function diary(state = emptyDiary, action: UnknownAction): Diary {
   return historyLoaded.match(action) ? withHistory(state, action.payload.history) : state;
 }
 
-type Session = {
+type Runtime = {
   today: Day;
   stage: Stage;
   unreadable: Record<string, UnreadableRow>;
@@ -46,9 +46,9 @@ type Session = {
   addedBeanId: string | null;
 };
 
-const session = createSlice({
-  name: 'session',
-  initialState: (): Session => ({
+const runtime = createSlice({
+  name: 'runtime',
+  initialState: (): Runtime => ({
     today: dayOf(Date.now()),
     stage: 'newest',
     unreadable: {},
@@ -119,7 +119,7 @@ const sync = createSlice({
   },
 });
 
-export const { dayChanged, beanAdded } = session.actions;
+export const { dayChanged, beanAdded } = runtime.actions;
 export const { unitsChanged } = units.actions;
 export const { syncReported } = sync.actions;
 
@@ -127,7 +127,7 @@ type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; rest?: P
 
 export const createStore = (db: Database) =>
   configureStore({
-    reducer: { diary, session: session.reducer, units: units.reducer, sync: sync.reducer },
+    reducer: { diary, runtime: runtime.reducer, units: units.reducer, sync: sync.reducer },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: { db, inTurn: createTurns() } as Services },

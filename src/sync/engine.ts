@@ -105,10 +105,10 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     /** Syncs now, after each change, and now and then. Returns the way to stop. */
     start() {
       started = true;
-      let { ownWrites } = store.getState().session;
+      let { ownWrites } = store.getState().runtime;
       const unsubscribe = store.subscribe(() => {
-        if (ownWrites === store.getState().session.ownWrites) return;
-        ({ ownWrites } = store.getState().session);
+        if (ownWrites === store.getState().runtime.ownWrites) return;
+        ({ ownWrites } = store.getState().runtime);
         if (running) wanted = true;
         else syncIn(NEXT_PASS_MS.change);
       });

@@ -23,7 +23,7 @@ export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): R
   const drive = createDrive(connect);
   // A call that the engine gave up on may still be running.
   const inTurn = createTurns();
-  const session = <T>(job: (ledger: Ledger, listing: Listing) => Promise<T>) =>
+  const withListing = <T>(job: (ledger: Ledger, listing: Listing) => Promise<T>) =>
     inTurn(async () => withLedger(db, await deviceId(), async (ledger) => job(ledger, await drive.list())));
 
   const replacedBy = new Map<string, string[]>();
@@ -43,7 +43,7 @@ export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): R
   }
 
   const writing = (job: (ledger: Ledger, listing: Listing) => Promise<void>) =>
-    session(async (ledger, listing) => {
+    withListing(async (ledger, listing) => {
       if (await isForeign(ledger, listing)) throw new Error('The iCloud account has changed');
       await job(ledger, listing);
     });
@@ -58,7 +58,7 @@ export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): R
       return (await isOnline()) ? 'available' : 'offline';
     },
     pull: (since) =>
-      session(async (ledger, listing) =>
+      withListing(async (ledger, listing) =>
         (await isForeign(ledger, listing))
           ? { records: [], until: since ?? ledger.clock, complete: false, foreign: true }
           : readChanges(drive, ledger, listing, since),
@@ -66,7 +66,7 @@ export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): R
     push: (records) => writing((ledger) => append(drive, ledger, records)),
     purge: () => writing((ledger, listing) => purge(drive, ledger, listing)),
     adopt: () =>
-      session(async (ledger) => {
+      withListing(async (ledger) => {
         ledger.files = {};
         doubt(ledger);
       }),

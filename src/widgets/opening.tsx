@@ -15,6 +15,6 @@ export function useAsOpened<T>(record: T | undefined): T | undefined {
 
 /** Stands in for the screen of a record that is not there, or not read yet. */
 export function Absent() {
-  const whole = useAppSelector((state) => state.session.stage === 'whole');
+  const whole = useAppSelector((state) => state.runtime.stage === 'whole');
   return whole ? <MissingScreen /> : <LoadingScreen />;
 }
