@@ -57,5 +57,10 @@ const styles = StyleSheet.create({
     backgroundColor: color.highlight,
   },
   unchecked: { backgroundColor: color.page },
-  tag: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.pill },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
 });

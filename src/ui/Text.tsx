@@ -22,6 +22,6 @@ export const SectionTitle = (props: TextProps) => <Text variant="caps" role="hea
 
 const variants = StyleSheet.create(type);
 const styles = StyleSheet.create({
-  base: { color: color.text, flexShrink: 1 },
+  base: { color: color.text, flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });
