@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { useWatch } from 'react-hook-form';
 import { setupOf } from '../domain/comparison';
 import { brewForm, type BrewDraft } from '../domain/forms';

@@ -14,7 +14,6 @@ const logBrew = () => router.navigate('/brew/new');
 
 export const BrewsScreen = memo(function BrewsScreen() {
   const cups = useAppSelector((state) => state.diary.timeline);
-
   const attention = useAppSelector(selectNeedsAttention) && (
     <Notice text={t('sync.attention')}>
       <Button kind="plain" label={t('sync.openSettings')} onPress={() => router.navigate('/settings')} />

@@ -10,7 +10,10 @@ export const joined = (parts: (string | null | undefined | false)[]) => parts.fi
 
 export const amountText = (amount: number | string, unit: string) => t('amount', { amount, unit });
 
-export const ratioText = (proportion: Proportion) => t('ratio', { parts: ratioOf(proportion).toFixed(1) });
+/** The x of 1:x. */
+export const ratioParts = (proportion: Proportion) => ratioOf(proportion).toFixed(1);
+
+export const ratioText = (proportion: Proportion) => t('ratio', { parts: ratioParts(proportion) });
 
 export const temperatureText = (celsius: number, unit: TempUnit) =>
   amountText(shownTemperature(celsius, unit), t(`unit.${unit}`));

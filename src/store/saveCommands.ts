@@ -43,7 +43,7 @@ export const saveBean =
   };
 
 export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
-  commit((diary) => saved(diary, 'equipment', newId(), content, opened));
+  commit((diary) => saved(diary, 'equipment', opened?.id ?? newId(), content, opened));
 
 export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
   commit((diary) =>

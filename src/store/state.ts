@@ -71,7 +71,6 @@ const runtime = createSlice({
         for (const entry of payload.records)
           delete state.unreadable[keyOf(entry.collection, entry.record.id)];
       })
-
       .addMatcher(
         (action) => rowsLoaded.match(action) || historyLoaded.match(action),
         (state, { payload }: PayloadAction<Loaded<unknown>>) => {

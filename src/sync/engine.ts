@@ -29,7 +29,6 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     db.readMeta(RESTORING_KEY),
   ]);
   const report = () => store.getState().sync;
-
   const neverPulled = () => exchange.bookmark().cursor === null;
 
   async function setRestoring(restoring: boolean) {

@@ -12,9 +12,8 @@ import {
   type InputName,
   type ParameterDraft,
 } from '../domain/parameterDraft';
-import { ratioOf } from '../domain/ratio';
 import { METHODS, type Method } from '../domain/vocabulary';
-import { amountText, parameterText, ratioText, type ParameterField } from '../domain/wording';
+import { amountText, parameterText, ratioParts, ratioText, type ParameterField } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectContext } from '../store/selectors';
@@ -57,7 +56,7 @@ export function ParameterFields({ recipe }: { recipe?: Setup }) {
   const departures = recipe ? differences(recipe, { ...recipe, ...valuesOf(draft) }, context) : [];
   const waterUnit = t(`unit.${draft.units.waterUnit}`);
   const isEspresso = draft.method === 'espresso';
-  const text = { ...draft, ratio: draft.ratio ?? (proportion ? ratioOf(proportion).toFixed(1) : '') };
+  const text = { ...draft, ratio: draft.ratio ?? (proportion ? ratioParts(proportion) : '') };
 
   // Before Save, a field is judged only once it has been filled and left.
   function problemIn(field: ParameterField | 'ratio') {
