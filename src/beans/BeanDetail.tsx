@@ -11,7 +11,7 @@ import { Fact } from '../ui/facts';
 import { Card, layout } from '../ui/layout';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
-import { attempted } from '../ui/toast';
+import { reportFailure } from '../ui/toast';
 import { cupSection } from '../widgets/cupRows';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
@@ -49,7 +49,7 @@ function BeanPage({ bean }: { bean: Bean }) {
           <Switch
             accessibilityLabel={t('bean.markFinished')}
             value={bean.finished}
-            onValueChange={(finished) => void attempted(dispatch(amend('beans', bean, { finished })))}
+            onValueChange={(finished) => void reportFailure(dispatch(amend('beans', bean, { finished })))}
           />
         </View>
       </Card>
@@ -58,9 +58,8 @@ function BeanPage({ bean }: { bean: Bean }) {
   );
   return (
     <DetailScreen
-      kind="bean"
-      home="/beans"
-      editor={{ pathname: '/bean/[id]/edit', params: { id } }}
+      kind="beans"
+      id={id}
       consequence={cups && t('bean.deleteBody', { count: cups.length })}
       deletion={deleteBean(id)}
     >

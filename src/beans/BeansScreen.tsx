@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { roastAgeText } from '../domain/dates';
 import { joined } from '../domain/wording';
@@ -13,11 +12,12 @@ import { Controls, TabScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { EmptyState } from '../ui/states';
 import { beanSearch } from './search';
+import { addRecord, openRecord } from '../widgets/routes';
 
 const FILTERS = ['active', 'finished'] as const;
 type Filter = (typeof FILTERS)[number];
 
-const addBean = () => router.navigate('/bean/new');
+const addBean = () => addRecord('beans');
 
 export const BeansScreen = memo(function BeansScreen() {
   const hasBeans = useAppSelector((state) => selectBeans(state).length > 0);
@@ -73,7 +73,7 @@ const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; que
         icon="bean"
         title={name}
         lines={[joined([roaster, origin]), roastAgeText(roastDate, today)]}
-        onPress={() => router.navigate({ pathname: '/bean/[id]', params: { id } })}
+        onPress={() => openRecord('beans', id)}
       />
     ),
   });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { beanChoices } from '../domain/choices';
@@ -9,13 +8,14 @@ import { RoundButton } from '../ui/Button';
 import { useFormField } from '../ui/formFields';
 import { Select } from '../ui/Select';
 import { space } from '../ui/theme';
+import { addRecord } from '../widgets/routes';
 
 /** `openedWith` is the bean of the brew being edited, which stays a choice when its bag is finished. */
 export function BeanChoice({ openedWith = '' }: { openedWith?: string }) {
   const field = useFormField<string>('beanId');
   const beans = useAppSelector(selectBeans);
 
-  const addedId = useAppSelector((state) => state.runtime.addedBeanId);
+  const addedId = useAppSelector((state) => state.runtime.lastAdded.beans);
   const [addedEarlier] = useState(addedId);
   const choose = useEffectEvent(field.onChange);
   useEffect(() => {
@@ -35,12 +35,7 @@ export function BeanChoice({ openedWith = '' }: { openedWith?: string }) {
         <Select label={t('field.bean')} options={options} {...field} />
       </View>
       <View style={styles.add}>
-        <RoundButton
-          kind="soft"
-          icon="plus"
-          label={t('action.addBean')}
-          onPress={() => router.navigate('/bean/new')}
-        />
+        <RoundButton kind="soft" icon="plus" label={t('action.addBean')} onPress={() => addRecord('beans')} />
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { changeSummary, setupOf } from '../domain/comparison';
 import { momentText } from '../domain/dates';
@@ -8,7 +7,7 @@ import { joined } from '../domain/wording';
 import { t } from '../i18n';
 import { deleteBrew } from '../store/deleteCommands';
 import { useAppSelector, useCup, useRecipeSetup } from '../store/hooks';
-import { selectContext } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Card, layout, Wrap } from '../ui/layout';
@@ -18,10 +17,10 @@ import { SectionTitle, Text } from '../ui/Text';
 import { brewAgain, useBrewNames } from '../widgets/cupRows';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
-import { openRecipe } from '../widgets/RecipeRow';
 import { ScoreTag } from '../widgets/ScoreTag';
 import { SetupCard } from '../widgets/SetupCard';
 import { TasteRadar } from '../widgets/TasteRadar';
+import { openRecord, saveAsRecipe } from '../widgets/routes';
 
 export function BrewDetail() {
   const cup = useCup(useParams().id);
@@ -32,15 +31,9 @@ function CupPage({ cup }: { cup: Cup }) {
   const { brew } = cup;
   const { beanName } = useBrewNames(brew);
   const recipe = useRecipeSetup(brew.recipeId);
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   return (
-    <DetailScreen
-      kind="brew"
-      home="/"
-      editor={{ pathname: '/brew/[id]/edit', params: { id: brew.id } }}
-      consequence={t('brew.deleteBody')}
-      deletion={deleteBrew(brew.id)}
-    >
+    <DetailScreen kind="brews" id={brew.id} consequence={t('brew.deleteBody')} deletion={deleteBrew(brew.id)}>
       <Page>
         <DetailTitle
           name={beanName}
@@ -57,7 +50,7 @@ function CupPage({ cup }: { cup: Cup }) {
           <Button
             kind="soft"
             label={t('action.saveAsRecipe')}
-            onPress={() => router.navigate({ pathname: '/recipe/new', params: { brew: brew.id } })}
+            onPress={() => saveAsRecipe(brew.id)}
             style={layout.grow}
           />
         </Wrap>
@@ -78,10 +71,10 @@ function CupPage({ cup }: { cup: Cup }) {
           <RowCard
             icon="book"
             title={recipe.name}
-            note={changeSummary(recipe, setupOf(cup), context) || t('change.asRecipe')}
+            note={changeSummary(recipe, setupOf(cup), unitsAndGear) || t('change.asRecipe')}
             lines={[]}
             trailing={<Icon name="next" />}
-            onPress={() => openRecipe(recipe)}
+            onPress={() => openRecord('recipes', recipe.id)}
           />
         )}
       </Page>

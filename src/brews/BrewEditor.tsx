@@ -8,7 +8,7 @@ import { t } from '../i18n';
 import { find } from '../store/diary';
 import { useAppStore, useCup, useRecipeSetup } from '../store/hooks';
 import { saveBrew } from '../store/saveCommands';
-import { selectContext } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import type { State } from '../store/state';
 import { Editor } from '../ui/Editor';
 import { FormDate, FormInput } from '../ui/formFields';
@@ -23,11 +23,11 @@ import { RecipeChoice } from './RecipeChoice';
 import { OverallScore, TasteSliders } from './scoreFields';
 
 function freshDraft(state: State, again?: Cup, recipe?: RecipeSetup): BrewDraft {
-  const context = selectContext(state);
+  const unitsAndGear = selectUnitsAndGear(state);
   const last = again ?? state.diary.timeline[0];
   const source = again ? setupOf(again) : recipe;
   return newBrewDraft(
-    source ? copyOf(source, context) : blankSetup(context, last),
+    source ? copyOf(source, unitsAndGear) : blankSetup(unitsAndGear, last),
     find(state.diary, 'beans', last?.brew.beanId),
     again ? find(state.diary, 'recipes', again.brew.recipeId) : recipe,
   );
@@ -47,7 +47,7 @@ export function BrewEditor() {
       schema={brewForm}
       draft={() =>
         opened
-          ? savedBrewDraft(opened, selectContext(store.getState()))
+          ? savedBrewDraft(opened, selectUnitsAndGear(store.getState()))
           : freshDraft(store.getState(), cup, recipe)
       }
       save={(values) => store.dispatch(saveBrew(values, opened))}

@@ -7,7 +7,7 @@ import { valuesOf } from '../domain/parameterDraft';
 import { copyOf, lastCupWith, type RecipeSetup } from '../domain/prefill';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectContext } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -18,9 +18,9 @@ import { useSetupDraft } from './useSetupDraft';
 export function LastCupOffer({ recipe }: { recipe: RecipeSetup }) {
   const beanId = useWatch<BrewDraft, 'beanId'>({ name: 'beanId' });
   const cups = useAppSelector((state) => state.diary.timeline);
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const last = useMemo(() => lastCupWith(cups, beanId, recipe.id), [cups, beanId, recipe.id]);
-  const settings = last && changeSummary(recipe, setupOf(last), context, 'values');
+  const settings = last && changeSummary(recipe, setupOf(last), unitsAndGear, 'values');
   if (!settings) return null;
   return (
     <View testID="last-cup" style={[layout.inset, layout.tight]}>
@@ -41,16 +41,16 @@ function TakeButton({ setup }: { setup: Setup }) {
   const [parameters, gearIds] = useWatch<BrewDraft, ['parameters', 'gearIds']>({
     name: ['parameters', 'gearIds'],
   });
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const { fill } = useSetupDraft();
-  const inUse = differences(setup, { ...valuesOf(parameters), gearIds }, context).length === 0;
+  const inUse = differences(setup, { ...valuesOf(parameters), gearIds }, unitsAndGear).length === 0;
   return (
     <Button
       kind="soft"
       disabled={inUse}
       icon={inUse ? 'check' : undefined}
       label={t(inUse ? 'brew.lastCupInUse' : 'brew.takeLastCup')}
-      onPress={() => fill(copyOf(setup, context))}
+      onPress={() => fill(copyOf(setup, unitsAndGear))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { blankSetup, copyOf, overwritesTyping, type RecipeSetup, type SetupDraft
 import { t } from '../i18n';
 import { find } from '../store/diary';
 import { useAppSelector, useAppStore } from '../store/hooks';
-import { recipeSetupOf, selectContext, selectRecipeChoices } from '../store/selectors';
+import { recipeSetupOf, selectUnitsAndGear, selectRecipeChoices } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { FormSelect } from '../ui/formFields';
 import { Notice } from '../ui/states';
@@ -19,11 +19,11 @@ export function RecipeChoice({ recipe }: { recipe?: RecipeSetup }) {
 
   function prefill(id: string) {
     const state = store.getState();
-    const context = selectContext(state);
+    const unitsAndGear = selectUnitsAndGear(state);
     const chosen = find(state.diary, 'recipes', id);
     if (!chosen) return;
-    const next = copyOf(recipeSetupOf(state.diary, chosen), context);
-    const filled = recipe ? copyOf(recipe, context) : blankSetup(context, state.diary.timeline[0]);
+    const next = copyOf(recipeSetupOf(state.diary, chosen), unitsAndGear);
+    const filled = recipe ? copyOf(recipe, unitsAndGear) : blankSetup(unitsAndGear, state.diary.timeline[0]);
     // Browsing on through recipes keeps the offer, so the typed values are never out of reach.
     if (overwritesTyping(present(), filled, next)) setReplaced(present());
     fill(next);

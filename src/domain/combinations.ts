@@ -1,4 +1,4 @@
-import { gearOf, onlyGrinder, type Context } from './comparison';
+import { gearOf, onlyGrinder, type UnitsAndGear } from './comparison';
 import type { Cup, Gear } from './records';
 import { addTo, emptyTally, meanOf, type Tally } from './statistics';
 
@@ -7,10 +7,13 @@ type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
 const CUPS_PER_PAIR = 2;
 
 /** Every grinder + dripper pair with two cups or more, best mean first; a tie goes to more cups. */
-export function rankCombinations(cups: readonly Cup[], context: Pick<Context, 'gear'>): Combination[] {
+export function rankCombinations(
+  cups: readonly Cup[],
+  unitsAndGear: Pick<UnitsAndGear, 'gear'>,
+): Combination[] {
   const pairs = new Map<string, Combination>();
   const pairsIn = (gearIds: readonly string[]) => {
-    const gear = gearOf(gearIds, context);
+    const gear = gearOf(gearIds, unitsAndGear);
     const grinder = onlyGrinder(gear);
     if (!grinder) return [];
     return gear

@@ -24,12 +24,12 @@ export type Setup = BrewParameters & { gearIds: readonly string[]; steps?: strin
 export const setupOf = ({ brew, gearIds }: Cup): Setup => ({ ...brew, gearIds });
 
 /** What a comparison needs to know of the diary. Gear that is deleted or has not arrived is undefined. */
-export type Context = { units: Units; gear: (id: string) => Gear | undefined };
+export type UnitsAndGear = { units: Units; gear: (id: string) => Gear | undefined };
 
 /** `change` states the way from the first setup to the second, where a number can say it. */
 export type Difference = { field: ComparedField; change?: string };
 
-export const gearOf = (ids: readonly string[], { gear }: Pick<Context, 'gear'>) =>
+export const gearOf = (ids: readonly string[], { gear }: Pick<UnitsAndGear, 'gear'>) =>
   ids.flatMap((id) => gear(id) ?? []);
 
 export const sameSet = <T>(a: readonly T[], b: readonly T[]) =>
@@ -61,9 +61,9 @@ const plainNumber = (grind: string | null) =>
   grind && /^(0|[1-9]\d*)([.,]\d{1,2})?$/.test(grind) ? Number(grind.replace(',', '.')) : NaN;
 
 /** The one judge of what differs, for Compare, revisions, brew rows and the editor. */
-export function differences(a: Setup, b: Setup, context: Context): Difference[] {
-  const { units } = context;
-  const [gearA, gearB] = [gearOf(a.gearIds, context), gearOf(b.gearIds, context)];
+export function differences(a: Setup, b: Setup, unitsAndGear: UnitsAndGear): Difference[] {
+  const { units } = unitsAndGear;
+  const [gearA, gearB] = [gearOf(a.gearIds, unitsAndGear), gearOf(b.gearIds, unitsAndGear)];
   const grinder = onlyGrinder(gearA);
   const oneGrinder = grinder !== undefined && grinder === onlyGrinder(gearB);
   const findings: Record<ComparedField, [differs: boolean, change?: string]> = {
@@ -86,10 +86,10 @@ export function differences(a: Setup, b: Setup, context: Context): Difference[] 
   }));
 }
 
-export function comparedText(field: ComparedField, setup: Setup, context: Context): string {
+export function comparedText(field: ComparedField, setup: Setup, unitsAndGear: UnitsAndGear): string {
   if (field === 'steps') return setup.steps ?? t('none');
-  if (field !== 'equipment') return parameterText(field, setup, context.units);
-  const names = gearOf(setup.gearIds, context).map(({ name }) => name);
+  if (field !== 'equipment') return parameterText(field, setup, unitsAndGear.units);
+  const names = gearOf(setup.gearIds, unitsAndGear).map(({ name }) => name);
   return names.sort().join(', ') || t('none');
 }
 
@@ -97,8 +97,13 @@ export function comparedText(field: ComparedField, setup: Setup, context: Contex
 const SUMMARY = ['method', 'grind', 'temperature', 'dose', 'water', 'time', 'equipment', 'steps'] as const;
 
 /** One line on how `b` departs from `a`, such as "grind 16 · +2 °C". Empty when nothing differs. */
-export function changeSummary(a: Setup, b: Setup, context: Context, as: 'changes' | 'values' = 'changes') {
-  const found = differences(a, b, context);
+export function changeSummary(
+  a: Setup,
+  b: Setup,
+  unitsAndGear: UnitsAndGear,
+  as: 'changes' | 'values' = 'changes',
+) {
+  const found = differences(a, b, unitsAndGear);
   return joined(
     SUMMARY.map((field) => {
       const difference = found.find((candidate) => candidate.field === field);
@@ -106,7 +111,7 @@ export function changeSummary(a: Setup, b: Setup, context: Context, as: 'changes
       if (field === 'grind' && b.grind === null) return t('change.noGrind');
       if (field === 'temperature' && b.tempC === null) return t('change.noTemperature');
       const change = as === 'changes' && field !== 'grind' ? difference.change : undefined;
-      return t(`change.${field}`, { value: change ?? comparedText(field, b, context) });
+      return t(`change.${field}`, { value: change ?? comparedText(field, b, unitsAndGear) });
     }),
   );
 }

@@ -9,6 +9,9 @@ export const RANGE = {
   score: { min: 1, max: 5 },
 } satisfies Record<string, Range>;
 
+/** Where a taste slider rests until it is touched. */
+export const RESTING_SCORE = 3;
+
 export const LENGTH = { beanName: 80, name: 60, grind: 30, line: 200, notes: 10_000 };
 
 export const within = (value: number, { min, max }: Range) => value >= min && value <= max;

@@ -1,5 +1,5 @@
 import { t } from '../i18n';
-import { gearOf, sameSet, setupOf, type Context, type Setup } from './comparison';
+import { gearOf, sameSet, setupOf, type UnitsAndGear, type Setup } from './comparison';
 import type { BrewDraft, RecipeDraft } from './forms';
 import { cutTo, LENGTH } from './limits';
 import { now } from './merge';
@@ -17,9 +17,9 @@ const MIDDLE_SCORE = 3;
 const DEFAULT_METHOD = 'v60';
 
 /** A copy for a new record, without gear that is gone. */
-export const copyOf = (setup: Setup, context: Context): SetupDraft => ({
-  parameters: draftOf(setup, context.units),
-  gearIds: gearOf(setup.gearIds, context).map(({ id }) => id),
+export const copyOf = (setup: Setup, unitsAndGear: UnitsAndGear): SetupDraft => ({
+  parameters: draftOf(setup, unitsAndGear.units),
+  gearIds: gearOf(setup.gearIds, unitsAndGear).map(({ id }) => id),
 });
 
 /** Whether filling in `next` would replace anything that was not put there by `filled`. */
@@ -29,8 +29,8 @@ export const overwritesTyping = (present: SetupDraft, filled: SetupDraft, next: 
     !sameSet(present.gearIds, filled.gearIds) &&
     !sameSet(present.gearIds, next.gearIds));
 
-export const blankSetup = (context: Context, last?: Cup): SetupDraft => ({
-  parameters: blankDraft(last?.brew.method ?? DEFAULT_METHOD, context.units),
+export const blankSetup = (unitsAndGear: UnitsAndGear, last?: Cup): SetupDraft => ({
+  parameters: blankDraft(last?.brew.method ?? DEFAULT_METHOD, unitsAndGear.units),
   gearIds: [],
 });
 
@@ -45,7 +45,7 @@ export const newBrewDraft = (setup: SetupDraft, bean?: Bean, recipe?: Recipe): B
   notes: '',
 });
 
-export const savedBrewDraft = ({ brew, gearIds }: Cup, { units }: Context): BrewDraft => ({
+export const savedBrewDraft = ({ brew, gearIds }: Cup, { units }: UnitsAndGear): BrewDraft => ({
   parameters: draftOf(brew, units),
   gearIds,
   brewedAt: brew.brewedAt,
@@ -64,7 +64,7 @@ export const newRecipeDraft = (setup: SetupDraft, name = '', parent?: Recipe): R
   parentRecipeId: parent?.id ?? null,
 });
 
-export const savedRecipeDraft = (recipe: RecipeSetup, { units }: Context): RecipeDraft => ({
+export const savedRecipeDraft = (recipe: RecipeSetup, { units }: UnitsAndGear): RecipeDraft => ({
   parameters: draftOf(recipe, units),
   gearIds: recipe.gearIds,
   name: recipe.name,
@@ -84,17 +84,17 @@ function revisionName(name: string, book: readonly Recipe[]): string {
   }
 }
 
-export const revisionDraft = (parent: RecipeSetup, book: readonly Recipe[], context: Context) =>
-  newRecipeDraft(copyOf(parent, context), revisionName(parent.name, book), parent);
+export const revisionDraft = (parent: RecipeSetup, book: readonly Recipe[], unitsAndGear: UnitsAndGear) =>
+  newRecipeDraft(copyOf(parent, unitsAndGear), revisionName(parent.name, book), parent);
 
 export function recipeDraftFromCup(
   cup: Cup,
   { bean, parent, book }: { bean?: Bean; parent?: Recipe; book: readonly Recipe[] },
-  context: Context,
+  unitsAndGear: UnitsAndGear,
 ): RecipeDraft {
   const ownName = [bean?.name, t(`method.${cup.brew.method}`)].filter(Boolean).join(' ');
   const name = parent ? revisionName(parent.name, book) : cutTo(ownName, LENGTH.name);
-  return newRecipeDraft(copyOf(setupOf(cup), context), name, parent);
+  return newRecipeDraft(copyOf(setupOf(cup), unitsAndGear), name, parent);
 }
 
 /** `cups` run newest first. */

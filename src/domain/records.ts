@@ -65,6 +65,8 @@ const schemas = {
     recipeId: optional(id),
     ...parameters.shape,
     ...byAttribute(() => score),
+    /** The six scores above were left at rest. Read it through `isTasted`. */
+    notTasted: z.boolean().optional(),
     overall: score,
     notes: optional(text(LENGTH.notes)),
   }),
@@ -89,6 +91,9 @@ export type GearLink = Live<'recipeEquipment' | 'brewEquipment'>;
 
 /** A brew with the set of gear linked to it. */
 export type Cup = { brew: Brew; gearIds: readonly string[] };
+
+/** A recipe with the set of gear linked to it. */
+export type RecipeWithGear = { recipe: Recipe; gearIds: readonly string[] };
 
 export const COLLECTIONS = Object.keys(schemas) as Collection[];
 

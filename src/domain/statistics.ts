@@ -3,14 +3,18 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { t } from '../i18n';
 import type { Day } from './dates';
+import { RESTING_SCORE } from './limits';
 import type { Brew, Cup } from './records';
 import { quotient } from './rounding';
 import { ATTRIBUTES, type Attribute } from './vocabulary';
 
 // Every list of cups here runs newest first.
 
-/** Sums of scores. Ranks and thresholds use the exact means; only `meanText` rounds. */
-export type Tally = Record<Attribute | 'overall' | 'count', number>;
+/**
+ * Sums of scores: `overall` over `count` cups, and each attribute over the `tasted` ones among them.
+ * Ranks and thresholds use the exact means; only `meanText` rounds.
+ */
+export type Tally = Record<Attribute | 'overall' | 'count' | 'tasted', number>;
 
 export const PERIODS = ['30', '90', 'all'] as const;
 export type Period = (typeof PERIODS)[number];
@@ -21,6 +25,7 @@ export const SHARED_TRAIT_MEAN = 3.5;
 
 export const emptyTally = (): Tally => ({
   count: 0,
+  tasted: 0,
   overall: 0,
   sweetness: 0,
   acidity: 0,
@@ -30,10 +35,16 @@ export const emptyTally = (): Tally => ({
   balance: 0,
 });
 
+/** A phone on release 1.0 keeps the marker when its user moves a slider, so the scores have the last word. */
+export const isTasted = (brew: Brew) =>
+  !brew.notTasted || ATTRIBUTES.some((name) => brew[name] !== RESTING_SCORE);
+
 // Spelled out, because this runs once per cup and a loop over names is several times slower.
 export function addTo(tally: Tally, brew: Brew): Tally {
   tally.count += 1;
   tally.overall += brew.overall;
+  if (!isTasted(brew)) return tally;
+  tally.tasted += 1;
   tally.sweetness += brew.sweetness;
   tally.acidity += brew.acidity;
   tally.body += brew.body;
@@ -46,10 +57,16 @@ export function addTo(tally: Tally, brew: Brew): Tally {
 export const tallyOf = (cups: readonly Cup[]) =>
   cups.reduce((sum, { brew }) => addTo(sum, brew), emptyTally());
 
-export const meanOf = (tally: Tally, score: Attribute | 'overall') => tally[score] / tally.count;
+const cupsBehind = (tally: Tally, score: Attribute | 'overall') =>
+  score === 'overall' ? tally.count : tally.tasted;
+
+/** NaN where no cup has the score. */
+export const meanOf = (tally: Tally, score: Attribute | 'overall') => tally[score] / cupsBehind(tally, score);
 
 export const meanText = (tally: Tally | undefined, score: Attribute | 'overall' = 'overall') =>
-  tally?.count ? quotient(tally[score], tally.count, 1).toFixed(1) : t('none');
+  tally && cupsBehind(tally, score)
+    ? quotient(tally[score], cupsBehind(tally, score), 1).toFixed(1)
+    : t('none');
 
 /** One tally per key, in the order of each key's latest cup. */
 export function talliesBy<K>(cups: readonly Cup[], keyOf: (brew: Brew) => K): Map<K, Tally> {

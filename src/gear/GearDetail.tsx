@@ -37,9 +37,8 @@ function GearPage({ gear }: { gear: Gear }) {
   );
   return (
     <DetailScreen
-      kind="gear"
-      home="/gear"
-      editor={{ pathname: '/equipment/[id]/edit', params: { id } }}
+      kind="equipment"
+      id={id}
       consequence={
         cups &&
         t('gear.deleteBody', {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { GEAR_TYPES } from '../domain/vocabulary';
 import { t } from '../i18n';
@@ -9,8 +8,9 @@ import { List, section } from '../ui/List';
 import { RowCard } from '../ui/RowCard';
 import { TabScreen } from '../ui/Screen';
 import { EmptyState } from '../ui/states';
+import { addRecord, openRecord } from '../widgets/routes';
 
-const addGear = () => router.navigate('/equipment/new');
+const addGear = () => addRecord('equipment');
 
 export const GearScreen = memo(function GearScreen() {
   const gear = useAppSelector(selectGear);
@@ -31,12 +31,7 @@ export const GearScreen = memo(function GearScreen() {
         title: t(`gearType.${type}`),
         key: ({ id }) => id,
         render: ({ id, name, model }) => (
-          <RowCard
-            icon={type}
-            title={name}
-            lines={[model]}
-            onPress={() => router.navigate({ pathname: '/equipment/[id]', params: { id } })}
-          />
+          <RowCard icon={type} title={name} lines={[model]} onPress={() => openRecord('equipment', id)} />
         ),
       },
     ),

@@ -1,5 +1,11 @@
 import { createInstance } from 'i18next';
-import en from './en.json';
+import brewing from './en/brewing.json';
+import common from './en/common.json';
+import forms from './en/forms.json';
+import settings from './en/settings.json';
+import shelf from './en/shelf.json';
+
+const en = { ...common, ...forms, ...brewing, ...shelf, ...settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useMemo, useState } from 'react';
 import type { Cup } from '../domain/records';
 import { CUPS_FOR_PROFILE, cupsInPeriod, PERIODS, tallyOf, type Period } from '../domain/statistics';
@@ -14,16 +13,12 @@ import { Text } from '../ui/Text';
 import { TasteRadar } from '../widgets/TasteRadar';
 import { MonthlyCard } from './MonthlyCard';
 import { TopBeansCard } from './TopBeansCard';
+import { openSettings } from '../widgets/routes';
 
 export const ProfileScreen = memo(function ProfileScreen() {
   const cups = useAppSelector(selectAllCups);
   const settings = (
-    <RoundButton
-      kind="plain"
-      icon="sliders"
-      label={t('settings.title')}
-      onPress={() => router.navigate('/settings')}
-    />
+    <RoundButton kind="plain" icon="sliders" label={t('settings.title')} onPress={openSettings} />
   );
   return (
     <TabScreen title={t('tab.profile')} action={settings}>

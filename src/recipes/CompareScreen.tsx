@@ -13,7 +13,7 @@ import { EmptyState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { useParams } from '../widgets/opening';
 import { Comparison } from './Comparison';
-import { addRecipe } from './routes';
+import { addRecord } from '../widgets/routes';
 
 export function CompareScreen() {
   const enough = useAppSelector((state) => selectRecipes(state).length >= 2);
@@ -23,7 +23,7 @@ export function CompareScreen() {
         <ChosenPair />
       ) : (
         <EmptyState icon="swap" title={t('compare.tooFewTitle')} body={t('compare.tooFewBody')}>
-          <Button icon="plus" label={t('action.addRecipe')} onPress={addRecipe} />
+          <Button icon="plus" label={t('action.addRecipe')} onPress={() => addRecord('recipes')} />
         </EmptyState>
       )}
     </StackScreen>

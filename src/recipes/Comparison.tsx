@@ -10,7 +10,7 @@ import type { RecipeSetup } from '../domain/prefill';
 import { emptyTally, type Tally } from '../domain/statistics';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectContext, selectRecipeTallies } from '../store/selectors';
+import { selectUnitsAndGear, selectRecipeTallies } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { Card, layout, Wrap } from '../ui/layout';
 import { Loading } from '../ui/states';
@@ -18,12 +18,12 @@ import { Text } from '../ui/Text';
 import { color, radius, space } from '../ui/theme';
 import { AverageTag } from '../widgets/ScoreTag';
 import { TasteOverlay } from '../widgets/TasteRadar';
-import { brewThis } from './routes';
+import { brewThis } from '../widgets/routes';
 
 export function Comparison({ a, b }: { a: RecipeSetup; b: RecipeSetup }) {
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const tallies = useAppSelector(selectRecipeTallies);
-  const found = differences(a, b, context);
+  const found = differences(a, b, unitsAndGear);
   const tallyFor = ({ id }: RecipeSetup) => tallies?.get(id) ?? emptyTally();
   return (
     <>
@@ -37,7 +37,7 @@ export function Comparison({ a, b }: { a: RecipeSetup; b: RecipeSetup }) {
           <Row
             key={field}
             field={field}
-            values={[comparedText(field, a, context), comparedText(field, b, context)]}
+            values={[comparedText(field, a, unitsAndGear), comparedText(field, b, unitsAndGear)]}
             difference={found.find((difference) => difference.field === field)}
           />
         ))}

@@ -5,20 +5,20 @@ import { t } from '../i18n';
 import { deleteRecipe } from '../store/deleteCommands';
 import { useAppDispatch, useAppSelector, useCupsOf, useRecipeSetup } from '../store/hooks';
 import { amend } from '../store/saveCommands';
-import { selectContext, selectRecipes } from '../store/selectors';
+import { selectUnitsAndGear, selectRecipes } from '../store/selectors';
 import { Button } from '../ui/Button';
 import { Card, layout, Wrap } from '../ui/layout';
 import { List, section } from '../ui/List';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
-import { attempted } from '../ui/toast';
+import { reportFailure } from '../ui/toast';
 import { cupSection } from '../widgets/cupRows';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
 import { RecipeRow } from '../widgets/RecipeRow';
 import { SetupCard } from '../widgets/SetupCard';
 import { TasteCard } from '../widgets/TasteCard';
-import { brewThis, compare, revise } from './routes';
+import { brewThis, compare, revise } from '../widgets/routes';
 import { STATUS_OPTIONS } from './statusOptions';
 
 export function RecipeDetail() {
@@ -40,7 +40,12 @@ function RecipePage({ recipe }: { recipe: RecipeSetup }) {
       <Button icon="cup" label={t('action.brewThis')} onPress={() => brewThis(id)} />
       <Wrap>
         <Button kind="soft" label={t('action.revise')} onPress={() => revise(id)} style={layout.grow} />
-        <Button kind="soft" label={t('action.compare')} onPress={() => compare(id)} style={layout.grow} />
+        <Button
+          kind="soft"
+          label={t('action.compare')}
+          onPress={() => compare({ a: id })}
+          style={layout.grow}
+        />
       </Wrap>
       {recipe.steps && (
         <Card title={t('field.steps')}>
@@ -52,7 +57,7 @@ function RecipePage({ recipe }: { recipe: RecipeSetup }) {
           label={t('field.status')}
           value={recipe.status}
           options={STATUS_OPTIONS}
-          onChange={(status) => void attempted(dispatch(amend('recipes', recipe.recipe, { status })))}
+          onChange={(status) => void reportFailure(dispatch(amend('recipes', recipe.recipe, { status })))}
         />
       </Card>
       <TasteCard cups={cups} />
@@ -67,9 +72,8 @@ function RecipePage({ recipe }: { recipe: RecipeSetup }) {
 
   return (
     <DetailScreen
-      kind="recipe"
-      home="/recipes"
-      editor={{ pathname: '/recipe/[id]/edit', params: { id } }}
+      kind="recipes"
+      id={id}
       consequence={cups && t('recipe.deleteBody', { count: cups.length })}
       deletion={deleteRecipe(id)}
     >
@@ -90,10 +94,12 @@ type Relation = 'parent' | 'revisions';
 /** A change always reads from the older recipe to its revision. */
 function RelativeRow({ id, relation, of }: { id: string; relation: Relation; of: RecipeSetup }) {
   const relative = useRecipeSetup(id);
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   if (!relative) return null;
   const isParent = relation === 'parent';
-  const changes = isParent ? changeSummary(relative, of, context) : changeSummary(of, relative, context);
+  const changes = isParent
+    ? changeSummary(relative, of, unitsAndGear)
+    : changeSummary(of, relative, unitsAndGear);
   const note = isParent ? t('recipe.changedSince', { changes }) : changes;
   return <RecipeRow recipe={relative} note={changes ? note : t('change.same')} />;
 }

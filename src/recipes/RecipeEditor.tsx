@@ -11,7 +11,7 @@ import { t } from '../i18n';
 import { find } from '../store/diary';
 import { useAppStore, useCup, useRecipeSetup } from '../store/hooks';
 import { saveRecipe } from '../store/saveCommands';
-import { selectContext, selectRecipes } from '../store/selectors';
+import { selectUnitsAndGear, selectRecipes } from '../store/selectors';
 import { Editor } from '../ui/Editor';
 import { FormInput, FormSelect } from '../ui/formFields';
 import { Card } from '../ui/layout';
@@ -30,13 +30,13 @@ export function RecipeEditor() {
 
   function draft(): RecipeDraft {
     const state = store.getState();
-    const [context, book] = [selectContext(state), selectRecipes(state)];
-    if (opened) return savedRecipeDraft(opened, context);
-    if (recipe) return revisionDraft(recipe, book, context);
-    if (!cup) return newRecipeDraft(blankSetup(context));
+    const [unitsAndGear, book] = [selectUnitsAndGear(state), selectRecipes(state)];
+    if (opened) return savedRecipeDraft(opened, unitsAndGear);
+    if (recipe) return revisionDraft(recipe, book, unitsAndGear);
+    if (!cup) return newRecipeDraft(blankSetup(unitsAndGear));
     const bean = find(state.diary, 'beans', cup.brew.beanId);
     const parent = find(state.diary, 'recipes', cup.brew.recipeId);
-    return recipeDraftFromCup(cup, { bean, parent, book }, context);
+    return recipeDraftFromCup(cup, { bean, parent, book }, unitsAndGear);
   }
 
   // A recipe made from another page opens, since going back would not show it.

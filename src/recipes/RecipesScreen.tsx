@@ -9,7 +9,9 @@ import { Controls, TabScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { EmptyState } from '../ui/states';
 import { recipeSection } from '../widgets/RecipeRow';
-import { addRecipe, compare } from './routes';
+import { addRecord, compare } from '../widgets/routes';
+
+const addRecipe = () => addRecord('recipes');
 
 export const RecipesScreen = memo(function RecipesScreen() {
   const recipes = useAppSelector(selectRecipes);

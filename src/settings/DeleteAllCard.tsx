@@ -7,7 +7,7 @@ import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { Card } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { attempted, toast } from '../ui/toast';
+import { reportFailure, toast } from '../ui/toast';
 
 // On the page rather than in a dialog, which the keyboard would cover on a small phone.
 export function DeleteAllCard() {
@@ -17,7 +17,7 @@ export function DeleteAllCard() {
 
   async function wipe() {
     setTyped('');
-    if (await attempted(dispatch(deleteAll()))) toast(t('settings.allDeleted'));
+    if (await reportFailure(dispatch(deleteAll()))) toast(t('settings.allDeleted'));
   }
 
   return (

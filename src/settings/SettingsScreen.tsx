@@ -7,7 +7,7 @@ import { Card } from '../ui/layout';
 import { Page, StackScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
-import { attempted } from '../ui/toast';
+import { reportFailure } from '../ui/toast';
 import { DeleteAllCard } from './DeleteAllCard';
 import { SyncCard } from './SyncCard';
 
@@ -28,7 +28,7 @@ const unitName = (unit: Units[keyof Units]) => t(`unit.${unit}`);
 function UnitsCard() {
   const dispatch = useAppDispatch();
   const units = useAppSelector((state) => state.units);
-  const choose = (choice: Partial<Units>) => void attempted(dispatch(chooseUnits(choice)));
+  const choose = (choice: Partial<Units>) => void reportFailure(dispatch(chooseUnits(choice)));
   return (
     <Card title={t('settings.units')}>
       <Field label={t('field.temperature')}>

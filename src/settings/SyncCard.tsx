@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/layout';
 import { Notice } from '../ui/states';
 import { Text } from '../ui/Text';
-import { attempted } from '../ui/toast';
+import { reportFailure } from '../ui/toast';
 
 export function SyncCard() {
   const engine = useContext(EngineContext);
@@ -21,7 +21,7 @@ export function SyncCard() {
       <Text variant="figure">{t(`sync.state.${shown}`)}</Text>
       <Text variant="caption">{t(`sync.advice.${shown}`)}</Text>
       {paused && engine && (
-        <Button label={t('sync.upload')} onPress={() => void attempted(engine.uploadHere())} />
+        <Button label={t('sync.upload')} onPress={() => void reportFailure(engine.uploadHere())} />
       )}
       {lastSyncAt && <Text variant="label">{t('sync.lastSynced', { date: momentText(lastSyncAt) })}</Text>}
       {newerFormat && <Notice text={t('sync.newer')} />}

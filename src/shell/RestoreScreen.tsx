@@ -6,7 +6,7 @@ import { EngineContext } from '../sync/useSyncTriggers';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { EmptyState, Loading, Notice } from '../ui/states';
-import { attempted } from '../ui/toast';
+import { reportFailure } from '../ui/toast';
 
 export function RestoreScreen() {
   const engine = useContext(EngineContext);
@@ -28,7 +28,7 @@ export function RestoreScreen() {
           <Button
             kind="soft"
             label={t('restore.skip')}
-            onPress={() => void attempted(engine.skipRestore())}
+            onPress={() => void reportFailure(engine.skipRestore())}
           />
         )}
       </EmptyState>

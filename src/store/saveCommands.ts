@@ -1,9 +1,18 @@
-import type { RecipeSetup } from '../domain/prefill';
-import type { Bean, Brew, Collection, Content, Cup, Gear, Live, SyncRecord } from '../domain/records';
+import type {
+  Bean,
+  Brew,
+  Collection,
+  Content,
+  Cup,
+  Gear,
+  Live,
+  RecipeWithGear,
+  SyncRecord,
+} from '../domain/records';
 import { created, edited, relinked } from './changes';
 import { find, type Diary } from './diary';
 import { newId } from './ids';
-import { beanAdded, type Command } from './state';
+import { recordAdded, type Command } from './state';
 import { commit } from './write';
 
 // `opened` is the record as its editor found it; without one, a new record is made.
@@ -34,45 +43,49 @@ function savedWithGear<C extends keyof typeof LINKS>(
   ];
 }
 
-export const saveBean =
-  (content: Content<'beans'>, opened?: Bean): Command =>
+/** Resolves to the record's id. */
+const save =
+  (
+    collection: Collection,
+    openedId: string | undefined,
+    plan: (diary: Diary, id: string) => SyncRecord[],
+  ): Command<string> =>
   async (dispatch) => {
-    const id = opened?.id ?? newId();
-    await dispatch(commit((diary) => saved(diary, 'beans', id, content, opened)));
-    if (!opened) dispatch(beanAdded(id));
-  };
-
-export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
-  commit((diary) => saved(diary, 'equipment', opened?.id ?? newId(), content, opened));
-
-export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
-  commit((diary) =>
-    savedWithGear(
-      diary,
-      'brews',
-      opened?.brew.id ?? newId(),
-      content,
-      opened && { record: opened.brew, gearIds: opened.gearIds },
-    ),
-  );
-
-/** Resolves to the recipe's id. A recipe made from a brew that has none becomes that brew's recipe. */
-export const saveRecipe =
-  (content: WithGear<'recipes'>, from: { opened?: RecipeSetup; brewId?: string }): Command<string> =>
-  async (dispatch) => {
-    const id = from.opened?.id ?? newId();
-    const opened = from.opened && { record: from.opened.recipe, gearIds: from.opened.gearIds };
-    await dispatch(
-      commit((diary) => {
-        const brew = find(diary, 'brews', from.brewId);
-        return [
-          ...savedWithGear(diary, 'recipes', id, content, opened),
-          ...(brew && lacksRecipe(diary, brew) ? edited(diary, 'brews', brew, { recipeId: id }) : []),
-        ];
-      }),
-    );
+    const id = openedId ?? newId();
+    await dispatch(commit((diary) => plan(diary, id)));
+    if (!openedId) dispatch(recordAdded({ collection, id }));
     return id;
   };
+
+export const saveBean = (content: Content<'beans'>, opened?: Bean) =>
+  save('beans', opened?.id, (diary, id) => saved(diary, 'beans', id, content, opened));
+
+export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
+  save('equipment', opened?.id, (diary, id) => saved(diary, 'equipment', id, content, opened));
+
+export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
+  save('brews', opened?.brew.id, (diary, id) =>
+    savedWithGear(diary, 'brews', id, content, opened && { record: opened.brew, gearIds: opened.gearIds }),
+  );
+
+/** A recipe made from a brew that has none becomes that brew's recipe. */
+export const saveRecipe = (
+  content: WithGear<'recipes'>,
+  { opened, brewId }: { opened?: RecipeWithGear; brewId?: string },
+) =>
+  save('recipes', opened?.recipe.id, (diary, id) => {
+    const brew = find(diary, 'brews', brewId);
+    return [
+      ...savedWithGear(
+        diary,
+        'recipes',
+        id,
+        content,
+        opened && { record: opened.recipe, gearIds: opened.gearIds },
+      ),
+      ...(brew && lacksRecipe(diary, brew) ? edited(diary, 'brews', brew, { recipeId: id }) : []),
+    ];
+  });
 
 const lacksRecipe = (diary: Diary, { recipeId }: Brew) =>
   !recipeId || Boolean(diary.records.recipes.get(recipeId)?.deletedAt);

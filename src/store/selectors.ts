@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { recipeChoices } from '../domain/choices';
 import { rankCombinations } from '../domain/combinations';
-import type { Context } from '../domain/comparison';
+import type { UnitsAndGear } from '../domain/comparison';
 import type { RecipeSetup } from '../domain/prefill';
 import type { Collection, Gear, Live, Recipe } from '../domain/records';
 import { talliesBy } from '../domain/statistics';
@@ -29,9 +29,9 @@ export const selectGear = select(
   LAST,
 );
 
-export const selectContext = select(
+export const selectUnitsAndGear = select(
   [selectGear, (state) => state.units],
-  (gear, units): Context => {
+  (gear, units): UnitsAndGear => {
     const byId = new Map<string, Gear>(gear.map((item) => [item.id, item]));
     return { units, gear: (id) => byId.get(id) };
   },
@@ -49,7 +49,7 @@ export const selectRecipeTallies = select(
 );
 
 export const selectCombinations = select(
-  [selectAllCups, selectContext],
+  [selectAllCups, selectUnitsAndGear],
   (cups, context) => cups && rankCombinations(cups, context),
   LAST,
 );

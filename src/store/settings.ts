@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { TEMP_UNITS, WATER_UNITS, type Units } from '../domain/units';
 import { parseJson } from './json';
-import { SYNC_STATES, syncReported, unitsChanged, type Command, type SyncReport } from './state';
+import { unitsChanged, type Command } from './state';
+import { SYNC_STATES, syncReported, type SyncReport } from './syncReport';
 
 const storedUnits = z.object({ tempUnit: z.enum(TEMP_UNITS), waterUnit: z.enum(WATER_UNITS) });
 const storedSync = z.object({ syncState: z.enum(SYNC_STATES), lastSyncAt: z.iso.datetime().nullable() });

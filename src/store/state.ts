@@ -11,6 +11,8 @@ import { keyOf, type Collection, type SyncRecord } from '../domain/records';
 import type { Units } from '../domain/units';
 import type { Database } from './database';
 import { emptyDiary, withHistory, withRecords, type Diary } from './diary';
+import { drafts } from './drafts';
+import { sync } from './syncReport';
 import { createTurns } from './turns';
 
 /** A row that failed validation. It stays in the database as it is. */
@@ -42,8 +44,8 @@ type Runtime = {
   unreadable: Record<string, UnreadableRow>;
   /** Counts the user's own writes, so that sync can follow them. */
   ownWrites: number;
-  /** The bean last added on this phone, for a brew editor that is waiting for it. */
-  addedBeanId: string | null;
+  /** The record of each kind last added on this phone, for a list to show or a brew editor to choose. */
+  lastAdded: Partial<Record<Collection, string>>;
 };
 
 const runtime = createSlice({
@@ -53,14 +55,14 @@ const runtime = createSlice({
     stage: 'newest',
     unreadable: {},
     ownWrites: 0,
-    addedBeanId: null,
+    lastAdded: {},
   }),
   reducers: {
     dayChanged(state, { payload }: PayloadAction<Day>) {
       state.today = payload;
     },
-    beanAdded(state, { payload }: PayloadAction<string>) {
-      state.addedBeanId = payload;
+    recordAdded(state, { payload }: PayloadAction<{ collection: Collection; id: string }>) {
+      state.lastAdded[payload.collection] = payload.id;
     },
   },
   extraReducers: (builder) =>
@@ -86,47 +88,20 @@ const units = createSlice({
   reducers: { unitsChanged: (_, { payload }: PayloadAction<Units>) => payload },
 });
 
-export const SYNC_STATES = ['idle', 'syncing', 'offline', 'unavailable', 'error'] as const;
-
-export type SyncReport = {
-  syncState: (typeof SYNC_STATES)[number];
-  lastSyncAt: string | null;
-  /** The restore screen stands in for the app. */
-  restoring: boolean;
-  /** The cloud holds none of this diary's files, and the user has not said what to do. */
-  paused: boolean;
-  newerFormat: boolean;
-  damaged: boolean;
-  skipped: number;
-};
-
-const sync = createSlice({
-  name: 'sync',
-  initialState: {
-    syncState: 'unavailable',
-    lastSyncAt: null,
-    restoring: false,
-    paused: false,
-    newerFormat: false,
-    damaged: false,
-    skipped: 0,
-  } as SyncReport,
-  reducers: {
-    syncReported(state, { payload }: PayloadAction<Partial<SyncReport>>) {
-      Object.assign(state, payload);
-    },
-  },
-});
-
-export const { dayChanged, beanAdded } = runtime.actions;
+export const { dayChanged, recordAdded } = runtime.actions;
 export const { unitsChanged } = units.actions;
-export const { syncReported } = sync.actions;
 
 type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; rest?: Promise<void> };
 
 export const createStore = (db: Database) =>
   configureStore({
-    reducer: { diary, runtime: runtime.reducer, units: units.reducer, sync: sync.reducer },
+    reducer: {
+      diary,
+      runtime: runtime.reducer,
+      units: units.reducer,
+      sync: sync.reducer,
+      drafts: drafts.reducer,
+    },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: { db, inTurn: createTurns() } as Services },

@@ -15,7 +15,7 @@ export function toast(text: string, kind: keyof typeof VISIBLE_MS = 'success') {
 export const reasonOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** For a write made outside an editor: says so if it fails, and resolves to whether it was made. */
-export const attempted = (write: Promise<unknown>) =>
+export const reportFailure = (write: Promise<unknown>) =>
   write.then(
     () => true,
     (error: unknown) => {

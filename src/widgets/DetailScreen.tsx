@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
@@ -10,12 +9,14 @@ import { goBack } from '../ui/navigation';
 import { StackScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { attempted, toast } from '../ui/toast';
+import { reportFailure, toast } from '../ui/toast';
+import { editRecord, HOME, type Kind } from './routes';
+
+const WORDS = { brews: 'brew', beans: 'bean', recipes: 'recipe', equipment: 'gear' } as const;
 
 type Props = {
-  kind: 'brew' | 'bean' | 'recipe' | 'gear';
-  home: Href;
-  editor: Href;
+  kind: Kind;
+  id: string;
   /** What a deletion takes with it; null until that is known. */
   consequence: string | null;
   deletion: Command;
@@ -23,28 +24,28 @@ type Props = {
 };
 
 /** The frame of a record's page: Back, Delete and Edit. */
-export function DetailScreen({ kind, home, editor, consequence, deletion, children }: Props) {
+export function DetailScreen({ kind, id, consequence, deletion, children }: Props) {
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
 
   async function remove() {
     // Leaving first keeps the page from flashing "Nothing here".
-    goBack(home);
-    if (await attempted(dispatch(deletion))) toast(t('deleted'));
+    goBack(HOME[kind]);
+    if (await reportFailure(dispatch(deletion))) toast(t('deleted'));
   }
 
   const actions = (
     <>
       <Button inBar kind="danger" label={t('action.delete')} onPress={() => setAsking(true)} />
-      <Button inBar kind="soft" label={t('action.edit')} onPress={() => router.navigate(editor)} />
+      <Button inBar kind="soft" label={t('action.edit')} onPress={() => editRecord(kind, id)} />
     </>
   );
   return (
-    <StackScreen title={t(`${kind}.title`)} home={home} action={actions}>
+    <StackScreen title={t(`${WORDS[kind]}.title`)} home={HOME[kind]} action={actions}>
       {children}
       {asking && consequence !== null && (
         <Confirm
-          title={t(`${kind}.deleteTitle`)}
+          title={t(`${WORDS[kind]}.deleteTitle`)}
           body={consequence}
           confirm={t('action.delete')}
           onCancel={() => setAsking(false)}

@@ -16,7 +16,7 @@ import { METHODS, type Method } from '../domain/vocabulary';
 import { amountText, parameterText, ratioParts, ratioText, type ParameterField } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectContext } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { useFormField } from '../ui/formFields';
@@ -43,7 +43,7 @@ export function ParameterFields({ recipe }: { recipe?: Setup }) {
   const { getValues } = useFormContext<{ parameters: ParameterDraft }>();
   const { value: draft, onChange } = useFormField<ParameterDraft>('parameters');
   const { isSubmitted } = useFormState({ name: 'parameters' });
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const [typingIn, setTypingIn] = useState<InputName | 'ratio' | null>(null);
   const edit = useCallback<EditDraft>(
     (change) => onChange(change(getValues('parameters'))),
@@ -53,7 +53,7 @@ export function ParameterFields({ recipe }: { recipe?: Setup }) {
   const readings = readDraft(draft);
   const proportion = proportionOf(draft);
   const offer = keepOffer(draft);
-  const departures = recipe ? differences(recipe, { ...recipe, ...valuesOf(draft) }, context) : [];
+  const departures = recipe ? differences(recipe, { ...recipe, ...valuesOf(draft) }, unitsAndGear) : [];
   const waterUnit = t(`unit.${draft.units.waterUnit}`);
   const isEspresso = draft.method === 'espresso';
   const text = { ...draft, ratio: draft.ratio ?? (proportion ? ratioParts(proportion) : '') };

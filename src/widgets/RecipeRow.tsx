@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { Recipe } from '../domain/records';
 import { joined, ratioText } from '../domain/wording';
 import { t } from '../i18n';
@@ -7,8 +6,7 @@ import { selectRecipeTallies } from '../store/selectors';
 import { section } from '../ui/List';
 import { RowCard } from '../ui/RowCard';
 import { AverageTag } from './ScoreTag';
-
-export const openRecipe = ({ id }: Recipe) => router.navigate({ pathname: '/recipe/[id]', params: { id } });
+import { openRecord } from './routes';
 
 export function RecipeRow({ recipe, note }: { recipe: Recipe; note?: string }) {
   const tally = useAppSelector((state) => selectRecipeTallies(state)?.get(recipe.id));
@@ -18,7 +16,7 @@ export function RecipeRow({ recipe, note }: { recipe: Recipe; note?: string }) {
       note={note}
       lines={[joined([t(`method.${recipe.method}`), ratioText(recipe), t(`status.${recipe.status}`)])]}
       trailing={<AverageTag tally={tally} />}
-      onPress={() => openRecipe(recipe)}
+      onPress={() => openRecord('recipes', recipe.id)}
     />
   );
 }

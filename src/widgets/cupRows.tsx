@@ -5,7 +5,7 @@ import type { Brew, Cup } from '../domain/records';
 import { joined, ratioText } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector, useRecord } from '../store/hooks';
-import { selectContext } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import { section } from '../ui/List';
 import { RowCard } from '../ui/RowCard';
 import { ScoreTag } from './ScoreTag';
@@ -26,9 +26,9 @@ export function useBrewNames(brew: Brew) {
 
 function CupRow({ cup, against }: { cup: Cup; against?: Setup }) {
   const { brew } = cup;
-  const context = useAppSelector(selectContext);
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const { beanName, recipeName, howMade } = useBrewNames(brew);
-  const changes = against && (changeSummary(against, setupOf(cup), context) || t('change.asRecipe'));
+  const changes = against && (changeSummary(against, setupOf(cup), unitsAndGear) || t('change.asRecipe'));
   return (
     <RowCard
       title={beanName}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+
+const FOLDER = { brews: 'brew', beans: 'bean', recipes: 'recipe', equipment: 'equipment' } as const;
+
+/** The collections whose records have a page and an editor. */
+export type Kind = keyof typeof FOLDER;
+
+/** The tab that lists each kind. */
+export const HOME = { brews: '/', beans: '/beans', recipes: '/recipes', equipment: '/gear' } as const;
+
+export const pageOf = (kind: Kind, id: string) => ({ pathname: `/${FOLDER[kind]}/[id]`, params: { id } });
+
+export const openRecord = (kind: Kind, id: string) => router.navigate(pageOf(kind, id));
+
+export const editRecord = (kind: Kind, id: string) =>
+  router.navigate({ pathname: `/${FOLDER[kind]}/[id]/edit`, params: { id } });
+
+export const addRecord = (kind: Kind, params: Record<string, string> = {}) =>
+  router.navigate({ pathname: `/${FOLDER[kind]}/new`, params });
+
+export const brewAgain = (brewId: string) => addRecord('brews', { again: brewId });
+
+export const brewThis = (recipeId: string) => addRecord('brews', { recipe: recipeId });
+
+export const revise = (recipeId: string) => addRecord('recipes', { revise: recipeId });
+
+export const saveAsRecipe = (brewId: string) => addRecord('recipes', { brew: brewId });
+
+/** Each side is a recipe's id or a brew's. */
+export const compare = (sides: { a?: string; b?: string } = {}) =>
+  router.navigate({ pathname: '/compare', params: sides });
+
+export const openSettings = () => router.navigate('/settings');
