@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions, phone, serve } = require('./e2e/browser');
 
-const server = serve(8741);
+const server = serve(process.env.E2E_PORT ?? 8741);
 
 module.exports = defineConfig({
   testDir: 'e2e',
