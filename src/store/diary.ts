@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { Map as Table } from 'immutable';
 import { beats } from '../domain/merge';
 import {
@@ -126,3 +127,25 @@ export function withHistory(diary: Diary, history: Diary): Diary {
   };
   return withRecords(whole, entriesOf(diary, ['brews', 'brewEquipment']));
 }
+
+const NO_CUPS: readonly Cup[] = [];
+
+function grouping(field: 'id' | 'beanId' | 'recipeId') {
+  const groupsIn = lruMemoize((timeline: readonly Cup[]) => {
+    const groups = new Map<string | null, Cup[]>();
+    for (const cup of timeline) {
+      if (!groups.get(cup.brew[field])?.push(cup)) groups.set(cup.brew[field], [cup]);
+    }
+    return groups;
+  });
+  return (diary: Diary, id: string | null | undefined): readonly Cup[] =>
+    (id && groupsIn(diary.timeline).get(id)) || NO_CUPS;
+}
+
+/** Newest first, among the cups read so far. */
+export const cupsOfBean = grouping('beanId');
+export const cupsOfRecipe = grouping('recipeId');
+
+const cupsWithId = grouping('id');
+export const findCup = (diary: Diary, id: string | null | undefined): Cup | undefined =>
+  cupsWithId(diary, id)[0];
