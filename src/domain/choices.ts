@@ -1,29 +1,66 @@
 import { t } from '../i18n';
 import { dayText, momentText } from './dates';
-import type { Bean, Recipe } from './records';
+import type { Bean, Gear, Recipe } from './records';
 import { joined, ratioText } from './wording';
 
 type Named = { id: string; name: string; createdAt: string };
+type Detail<T> = (item: T) => string | null;
+type Labelled<T> = { item: T; label: string };
 
-/** Picker options. Records that share a name get details added, one at a time, until they differ. */
-function toldApart<T extends Named>(items: readonly T[], details: ((item: T) => string | null)[]) {
-  const options = items.map((item) => ({ item, value: item.id, label: item.name }));
-  for (const detail of [...details, (item: T) => t('added', { date: momentText(item.createdAt) })]) {
-    const uses = new Map<string, number>();
-    for (const { label } of options) uses.set(label, (uses.get(label) ?? 0) + 1);
-    for (const option of options) {
-      if (uses.get(option.label) !== 1) option.label = joined([option.label, detail(option.item)]);
-    }
+/** What to call each record, by its id. No two labels read the same. */
+export type Labels = ReadonlyMap<string, string>;
+
+/** The sets of two or more whose labels read the same. */
+function lookAlikes<T>(entries: Labelled<T>[]) {
+  const sets = new Map<string, Labelled<T>[]>();
+  for (const entry of entries) {
+    const reading = entry.label.toLowerCase();
+    const set = sets.get(reading);
+    if (set) set.push(entry);
+    else sets.set(reading, [entry]);
   }
-  return options.map(({ value, label }) => ({ value, label }));
+  return [...sets.values()].filter((set) => set.length > 1);
 }
+
+/** Records that share a name get details added, one at a time, leaving out any that they all share. */
+function toldApart<T extends Named>(items: readonly T[], details: Detail<T>[]): Labels {
+  const entries = items.map((item) => ({ item, label: item.name }));
+  let alike = lookAlikes(entries);
+  for (const detail of [...details, (item: T) => t('added', { date: momentText(item.createdAt) })]) {
+    alike = alike.flatMap((set) => {
+      const texts = set.map(({ item }) => detail(item));
+      if (new Set(texts).size === 1) return [set];
+      set.forEach((entry, index) => (entry.label = joined([entry.label, texts[index]])));
+      return lookAlikes(set);
+    });
+  }
+  for (const set of alike) {
+    set.sort((a, b) => (a.item.createdAt + a.item.id < b.item.createdAt + b.item.id ? -1 : 1));
+    set.forEach((entry, index) => (entry.label = joined([entry.label, String(index + 1)])));
+  }
+  return new Map(entries.map(({ item, label }) => [item.id, label]));
+}
+
+const roaster = (bean: Bean) => bean.roaster;
+const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);
+
+export const beanLabels = (beans: readonly Bean[]) => toldApart(beans, [roaster, roastDate]);
+
+export const recipeLabels = (recipes: readonly Recipe[]) =>
+  toldApart(recipes, [(recipe) => joined([t(`method.${recipe.method}`), ratioText(recipe)])]);
+
+export const gearLabels = (gear: readonly Gear[]) =>
+  toldApart(gear, [(item) => t(`gearType.${item.type}`), (item) => item.model]);
+
+const optionsOf = (labels: Labels) => [...labels].map(([value, label]) => ({ value, label }));
 
 /** Active bags, and the bag of the brew being edited even if it is finished. */
 export const beanChoices = (beans: readonly Bean[], keptIds: string[]) =>
-  toldApart(
-    beans.filter((bean) => !bean.finished || keptIds.includes(bean.id)),
-    [(bean) => bean.roastDate && dayText(bean.roastDate), (bean) => bean.roaster],
+  optionsOf(
+    toldApart(
+      beans.filter((bean) => !bean.finished || keptIds.includes(bean.id)),
+      [roastDate, roaster],
+    ),
   );
 
-export const recipeChoices = (recipes: readonly Recipe[]) =>
-  toldApart(recipes, [(recipe) => joined([t(`method.${recipe.method}`), ratioText(recipe)])]);
+export const recipeChoices = (recipes: readonly Recipe[]) => optionsOf(recipeLabels(recipes));

@@ -1,8 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { t } from '../i18n';
-import type { Day } from './dates';
 import { RESTING_SCORE } from './limits';
 import type { Brew, Cup } from './records';
 import { quotient } from './rounding';
@@ -15,13 +11,6 @@ import { ATTRIBUTES, type Attribute } from './vocabulary';
  * Ranks and thresholds use the exact means; only `meanText` rounds.
  */
 export type Tally = Record<Attribute | 'overall' | 'count' | 'tasted', number>;
-
-export const PERIODS = ['30', '90', 'all'] as const;
-export type Period = (typeof PERIODS)[number];
-
-export const CUPS_FOR_PROFILE = 3;
-export const TOP_BEANS = 3;
-export const SHARED_TRAIT_MEAN = 3.5;
 
 export const emptyTally = (): Tally => ({
   count: 0,
@@ -79,41 +68,3 @@ export function talliesBy<K>(cups: readonly Cup[], keyOf: (brew: Brew) => K): Ma
   }
   return tallies;
 }
-
-/** A period of 30 days is today and the 29 local days before it. */
-export function cupsInPeriod(cups: readonly Cup[], period: Period, today: Day): readonly Cup[] {
-  if (period === 'all') return cups;
-  const start = addDays(parseISO(today), 1 - Number(period)).toISOString();
-  const end = addDays(parseISO(today), 1).toISOString();
-  const older = cups.findIndex(({ brew }) => brew.brewedAt < start);
-  return (older < 0 ? cups : cups.slice(0, older)).filter(({ brew }) => brew.brewedAt < end);
-}
-
-/** The local months that have cups, oldest first, numbered year × 12 + month. */
-export function monthlyTallies(cups: readonly Cup[]): [month: number, tally: Tally][] {
-  let month = 0;
-  let monthStart: string | undefined;
-  const tallies = talliesBy(cups, ({ brewedAt }) => {
-    if (monthStart === undefined || brewedAt < monthStart) {
-      const start = startOfMonth(brewedAt);
-      monthStart = start.toISOString();
-      month = start.getFullYear() * 12 + start.getMonth();
-    }
-    return month;
-  });
-  return [...tallies].reverse();
-}
-
-/** The most brewed beans; a tie goes to the one brewed last. */
-export function topBeans<B>(cups: readonly Cup[], beanOf: (id: string) => B | undefined) {
-  return [...talliesBy(cups, (brew) => brew.beanId)]
-    .flatMap(([id, tally], recency) => {
-      const bean = beanOf(id);
-      return bean ? [{ bean, tally, recency }] : [];
-    })
-    .sort((a, b) => b.tally.count - a.tally.count || a.recency - b.recency)
-    .slice(0, TOP_BEANS);
-}
-
-export const sharedTraits = (tallies: Tally[]) =>
-  ATTRIBUTES.filter((attribute) => tallies.every((tally) => meanOf(tally, attribute) >= SHARED_TRAIT_MEAN));

@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import type { Cup } from '../domain/records';
-import { CUPS_FOR_PROFILE, cupsInPeriod, PERIODS, tallyOf, type Period } from '../domain/statistics';
+import { CUPS_FOR_PROFILE, cupsInPeriod, PERIODS, type Period } from '../domain/profile';
+import { tallyOf } from '../domain/statistics';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectAllCups } from '../store/selectors';

@@ -1,5 +1,5 @@
 import type { Cup } from '../domain/records';
-import { SHARED_TRAIT_MEAN, sharedTraits, TOP_BEANS, topBeans } from '../domain/statistics';
+import { SHARED_TRAIT_MEAN, sharedTraits, TOP_BEANS, topBeans } from '../domain/profile';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectBeans } from '../store/selectors';

@@ -14,10 +14,13 @@ type Props = {
   cancel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** A third way out, which loses nothing. */
+  extra?: { label: string; onPress: () => void };
 };
 
 /** Asks before something is lost. It shows for as long as it is rendered. */
-export function Confirm({ title, body, confirm, cancel = t('action.cancel'), onConfirm, onCancel }: Props) {
+export function Confirm(props: Props) {
+  const { title, body, confirm, cancel = t('action.cancel'), onConfirm, onCancel, extra } = props;
   // The keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -31,6 +34,7 @@ export function Confirm({ title, body, confirm, cancel = t('action.cancel'), onC
             <Text tone="secondary">{body}</Text>
           </ScrollView>
           <Wrap>
+            {extra && <Button kind="soft" {...extra} style={styles.extra} />}
             <Button kind="outline" label={cancel} onPress={onCancel} style={layout.grow} />
             <Button kind="destroy" label={confirm} onPress={onConfirm} style={layout.grow} />
           </Wrap>
@@ -43,4 +47,5 @@ export function Confirm({ title, body, confirm, cancel = t('action.cancel'), onC
 const styles = StyleSheet.create({
   dialog: { maxWidth: size.page, maxHeight: '90%', borderRadius: radius.card, backgroundColor: color.card },
   content: { flexShrink: 1, gap: space.xl, paddingHorizontal: space.xl, paddingBottom: space.xl },
+  extra: { width: '100%' },
 });

@@ -8,12 +8,13 @@ import { color, type } from './theme';
 /** Characters that fit across the wheel. What tells two bags apart comes at the end of a label. */
 const ONE_LINE = 32;
 
-export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
+export function Select<T extends string>(props: SelectProps<T>) {
+  const { label, value, options, onChange, problem, bare } = props;
   const [spunTo, setSpunTo] = useState<T | null>(null);
   // A wheel shows its first row for a value it does not have, so that row is what Done means.
   const shown = (wanted: T | null) => options.find((option) => option.value === wanted) ?? options[0];
   return (
-    <Field label={label} problems={[problem]}>
+    <Field label={bare ? undefined : label} problems={[problem]}>
       <FieldButton
         label={label}
         text={shown(value)?.label ?? ''}

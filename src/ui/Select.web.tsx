@@ -6,7 +6,8 @@ import { Icon } from './Icon';
 import type { SelectProps } from './pickerProps';
 import { color, size, space, type } from './theme';
 
-export function Select<T extends string>({ label, value, options, onChange, problem }: SelectProps<T>) {
+export function Select<T extends string>(props: SelectProps<T>) {
+  const { label, value, options, onChange, problem, bare } = props;
   // Bare options: a book of recipes makes hundreds, and Picker.Item costs several times more.
   const items = useMemo(
     () =>
@@ -18,7 +19,7 @@ export function Select<T extends string>({ label, value, options, onChange, prob
     [options],
   );
   return (
-    <Field label={label} problems={[problem]}>
+    <Field label={bare ? undefined : label} problems={[problem]}>
       <View>
         <Picker
           aria-label={label}

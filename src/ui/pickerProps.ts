@@ -11,6 +11,8 @@ export type SelectProps<T> = {
   options: readonly Option<T>[];
   onChange: (value: T) => void;
   problem?: string;
+  /** Draws no caption above the box. The label is still its accessible name. */
+  bare?: boolean;
 };
 
 export type DateFieldProps = {
