@@ -27,10 +27,11 @@ export function rankCombinations(
   };
 
   // Years of cups share a few sets of gear, so each set is examined once.
-  const sets = new Map<readonly string[], Combination[]>();
+  const sets = new Map<string, Combination[]>();
   for (const { brew, gearIds } of cups) {
-    let used = sets.get(gearIds);
-    if (!used) sets.set(gearIds, (used = pairsIn(gearIds)));
+    const key = gearIds.join('\n');
+    let used = sets.get(key);
+    if (!used) sets.set(key, (used = pairsIn(gearIds)));
     for (const { tally } of used) addTo(tally, brew);
   }
 

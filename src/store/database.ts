@@ -10,6 +10,9 @@ export class NewerDatabaseError extends Error {}
 
 export type Row = { position: number; collection: string; id: string; body: string };
 
+/** The bodies of a page's brews and links, joined by commas: a string costs far less to hand over than rows. */
+export type HistoryPage = { rowCount: number; brews: string | null; links: string | null };
+
 /** Small named JSON values that must change together with the records, such as the sync cursor. */
 export type Meta = Record<string, unknown>;
 
@@ -39,6 +42,16 @@ const FIRST_SCREEN = `
   UNION ALL ${SELECT} WHERE collection = 'beans' AND id IN (SELECT body ->> 'beanId' FROM valid)
   UNION ALL ${SELECT} WHERE collection = 'recipes' AND id IN (SELECT body ->> 'recipeId' FROM valid)`;
 
+// The plus keeps SQLite walking the page's own rows rather than the index of collections.
+const IN_HISTORY_PAGE = `
+  +collection IN ('brews', 'brewEquipment') AND rowid > ?1 * ${PAGE} AND rowid <= (?1 + 1) * ${PAGE}`;
+
+const HISTORY_PAGE = `
+  SELECT count(*) AS rowCount,
+    group_concat(body) FILTER (WHERE collection = 'brews') AS brews,
+    group_concat(body) FILTER (WHERE collection = 'brewEquipment') AS links
+  FROM records WHERE ${IN_HISTORY_PAGE}`;
+
 // One statement is atomic without a transaction, which the browser's SQLite cannot overlap.
 const WRITE = `
   INSERT INTO records (collection, id, lookup, queued, body)
@@ -62,12 +75,6 @@ export async function openDatabase(name: string) {
   // Deleted notes are overwritten, not left behind in free pages.
   await db.execAsync(`PRAGMA secure_delete = ON; ${format ? '' : SCHEMA}`);
 
-  const pageAfter = (filter: string) => (after?: Row) =>
-    db.getAllAsync<Row>(
-      `${SELECT} WHERE ${filter} AND rowid > ? ORDER BY rowid LIMIT ${PAGE}`,
-      after?.position ?? 0,
-    );
-
   return {
     /** The newest brews, with their links, beans and recipes. */
     firstScreen: () => db.getAllAsync<Row>(FIRST_SCREEN),
@@ -76,9 +83,18 @@ export async function openDatabase(name: string) {
         `${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment')`,
       ),
     isEmpty: async () => (await db.getAllAsync(`${SELECT} WHERE collection != 'meta' LIMIT 1`)).length === 0,
-    // The plus keeps SQLite walking the table in order rather than sorting an index for each page.
-    brewPage: pageAfter(`+collection IN ('brews', 'brewEquipment')`),
-    queuePage: pageAfter('queued = 1'),
+    async pageCount() {
+      const [table] = await db.getAllAsync<{ end: number | null }>('SELECT max(rowid) AS "end" FROM records');
+      return Math.ceil((table?.end ?? 0) / PAGE);
+    },
+    historyPage: async (page: number) => (await db.getAllAsync<HistoryPage>(HISTORY_PAGE, page))[0]!,
+    /** The same page row by row, for telling which of its rows are damaged. */
+    historyRows: (page: number) => db.getAllAsync<Row>(`${SELECT} WHERE ${IN_HISTORY_PAGE}`, page),
+    queuePage: (after?: Row) =>
+      db.getAllAsync<Row>(
+        `${SELECT} WHERE queued = 1 AND rowid > ? ORDER BY rowid LIMIT ${PAGE}`,
+        after?.position ?? 0,
+      ),
 
     async write(records: SyncRecord[], queued: boolean, meta: Meta = {}) {
       const rows = [

@@ -1,9 +1,6 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-import { Map as Table } from 'immutable';
 import { beats } from '../domain/merge';
 import {
   COLLECTIONS,
-  type Brew,
   type Collection,
   type Cup,
   type GearLink,
@@ -11,141 +8,161 @@ import {
   type StoredRecord,
   type SyncRecord,
 } from '../domain/records';
-import { reordered } from './timeline';
+import { Table } from './table';
+import { newestFirst, NO_CUPS, positionOf, regrouped, reordered, type Timeline } from './timeline';
 
 export type LinkCollection = 'recipeEquipment' | 'brewEquipment';
-export type Records = Table<string, StoredRecord>;
+export type Records = Table<StoredRecord>;
+type Id = string | null | undefined;
 
-/** Persistent maps share all that a write leaves alone, so a save costs the same in any diary. */
+/** The live links of one recipe or brew. Two phones can each link the same gear, so the ids are a set. */
+type Kit = { links: GearLink[]; gearIds: readonly string[] };
+
+/** Whatever a write leaves alone keeps its identity, down to each cup and each list of cups. */
 export type Diary = {
   /** Every record by id, tombstones included. */
   records: Record<Collection, Records>;
-  /** Live links by the id of their recipe or brew. */
-  links: Record<LinkCollection, Table<string, readonly GearLink[]>>;
-  /** Live brews with their gear, newest first. */
-  timeline: readonly Cup[];
+  /** By the id of the recipe or brew. */
+  kits: Record<LinkCollection, Table<Kit>>;
+  /** Live brews with their gear. */
+  timeline: Timeline;
+  timelineByBean: Table<Timeline>;
+  timelineByRecipe: Table<Timeline>;
 };
 
 export const OWNER_FIELD = { recipeEquipment: 'recipeId', brewEquipment: 'brewId' } as const;
 
+const NO_KIT: Kit = { links: [], gearIds: [] };
+
+const byCollection = <T>(valueOf: (collection: Collection) => T) =>
+  Object.fromEntries(COLLECTIONS.map((name) => [name, valueOf(name)])) as Record<Collection, T>;
+
 export const emptyDiary: Diary = {
-  records: Object.fromEntries(COLLECTIONS.map((name) => [name, Table()])) as Diary['records'],
-  links: { recipeEquipment: Table(), brewEquipment: Table() },
-  timeline: [],
+  records: byCollection(() => new Table()),
+  kits: { recipeEquipment: new Table(), brewEquipment: new Table() },
+  timeline: NO_CUPS,
+  timelineByBean: new Table(),
+  timelineByRecipe: new Table(),
 };
 
 const isLive = <C extends Collection>(record: StoredRecord | undefined): record is Live<C> =>
   record?.deletedAt === null;
 
-export function find<C extends Collection>(diary: Diary, collection: C, id: string | null | undefined) {
+export function find<C extends Collection>(diary: Diary, collection: C, id: Id) {
   const record = id ? diary.records[collection].get(id) : undefined;
   return isLive<C>(record) ? record : undefined;
 }
 
-export const held = (diary: Diary, { collection, record }: SyncRecord) =>
-  diary.records[collection].get(record.id);
-
-export const liveIn = <C extends Collection>(records: Records) =>
-  records
-    .valueSeq()
-    .toArray()
-    .filter(isLive<C>);
-
-export const entriesOf = (diary: Diary, collections = COLLECTIONS): SyncRecord[] =>
-  collections.flatMap((collection) =>
-    diary.records[collection]
-      .valueSeq()
-      .toArray()
-      .map((record) => ({ collection, record })),
-  );
-
-export const linksOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
-  diary.links[collection].get(ownerId) ?? [];
-
-const gearSets = new Map<string, readonly string[]>();
-
-/**
- * Two phones can each link the same gear, so links are read as a set. Equal sets are one array:
- * years of cups share a few, and they can be compared by identity.
- */
-export function gearIdsOf(diary: Diary, collection: LinkCollection, ownerId: string): readonly string[] {
-  const ids = [...new Set(linksOf(diary, collection, ownerId).map((link) => link.equipmentId))].sort();
-  const key = ids.join('\n');
-  if (!gearSets.has(key)) gearSets.set(key, ids);
-  return gearSets.get(key)!;
-}
-
-export const cupOf = (diary: Diary, brew: Brew): Cup => ({
-  brew,
-  gearIds: gearIdsOf(diary, 'brewEquipment', brew.id),
-});
-
-const ownerOf = (link: GearLink, collection: LinkCollection) =>
-  (link as unknown as Record<'recipeId' | 'brewId', string>)[OWNER_FIELD[collection]];
-
-/** Takes in each record that beats the one held. Order does not matter, and repeats change nothing. */
-export function withRecords(diary: Diary, incoming: readonly SyncRecord[]): Diary {
-  const next: Diary = { ...diary, records: { ...diary.records }, links: { ...diary.links } };
-  const touchedBrews = new Set<string>();
-
-  function relink(
-    collection: LinkCollection,
-    link: GearLink,
-    edit: (links: readonly GearLink[]) => GearLink[],
-  ) {
-    const owner = ownerOf(link, collection);
-    next.links[collection] = next.links[collection].asMutable().update(owner, [], edit);
-    if (collection === 'brewEquipment') touchedBrews.add(owner);
-  }
-
-  for (const entry of incoming) {
-    const { collection, record } = entry;
-    const previous = held(next, entry);
-    if (!beats(record, previous)) continue;
-    next.records[collection] = next.records[collection].asMutable().set(record.id, record);
-    if (collection === 'brews') touchedBrews.add(record.id);
-    if (collection !== 'brewEquipment' && collection !== 'recipeEquipment') continue;
-    if (isLive<LinkCollection>(previous))
-      relink(collection, previous, (all) => all.filter((link) => link !== previous));
-    if (isLive<LinkCollection>(record)) relink(collection, record, (all) => all.concat(record));
-  }
-  for (const table of [...Object.values(next.records), ...Object.values(next.links)]) table.asImmutable();
-
-  if (touchedBrews.size === 0) return next;
-  const brewsIn = (state: Diary) => [...touchedBrews].flatMap((id) => find(state, 'brews', id) ?? []);
-  const arriving = brewsIn(next).map((brew) => cupOf(next, brew));
-  return { ...next, timeline: reordered(diary.timeline, brewsIn(diary), arriving) };
-}
-
-/** Puts the brews read in the background under a diary that holds only the newest ones. */
-export function withHistory(diary: Diary, history: Diary): Diary {
-  const { brews, brewEquipment } = history.records;
-  const whole: Diary = {
-    records: { ...diary.records, brews, brewEquipment },
-    links: { ...diary.links, brewEquipment: history.links.brewEquipment },
-    timeline: history.timeline,
-  };
-  return withRecords(whole, entriesOf(diary, ['brews', 'brewEquipment']));
-}
-
-const NO_CUPS: readonly Cup[] = [];
-
-function grouping(field: 'id' | 'beanId' | 'recipeId') {
-  const groupsIn = lruMemoize((timeline: readonly Cup[]) => {
-    const groups = new Map<string | null, Cup[]>();
-    for (const cup of timeline) {
-      if (!groups.get(cup.brew[field])?.push(cup)) groups.set(cup.brew[field], [cup]);
-    }
-    return groups;
-  });
-  return (diary: Diary, id: string | null | undefined): readonly Cup[] =>
-    (id && groupsIn(diary.timeline).get(id)) || NO_CUPS;
+export function findCup(diary: Diary, id: Id): Cup | undefined {
+  const brew = find(diary, 'brews', id);
+  return brew && diary.timeline[positionOf(diary.timeline, brew)];
 }
 
 /** Newest first, among the cups read so far. */
-export const cupsOfBean = grouping('beanId');
-export const cupsOfRecipe = grouping('recipeId');
+export const cupsOfBean = (diary: Diary, id: Id) => (id && diary.timelineByBean.get(id)) || NO_CUPS;
 
-const cupsWithId = grouping('id');
-export const findCup = (diary: Diary, id: string | null | undefined): Cup | undefined =>
-  cupsWithId(diary, id)[0];
+/** Newest first, among the cups read so far. */
+export const cupsOfRecipe = (diary: Diary, id: Id) => (id && diary.timelineByRecipe.get(id)) || NO_CUPS;
+
+/** The diary's own version of a record, which may be a tombstone. */
+export const ownVersion = (diary: Diary, { collection, record }: SyncRecord) =>
+  diary.records[collection].get(record.id);
+
+export const liveIn = <C extends Collection>(records: Records) => records.values().filter(isLive<C>);
+
+export const entriesOf = (diary: Diary, collections = COLLECTIONS): SyncRecord[] =>
+  collections.flatMap((collection) =>
+    diary.records[collection].values().map((record) => ({ collection, record })),
+  );
+
+const kitOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
+  diary.kits[collection].get(ownerId) ?? NO_KIT;
+
+export const linksOf = (diary: Diary, collection: LinkCollection, ownerId: string): readonly GearLink[] =>
+  kitOf(diary, collection, ownerId).links;
+
+/** Sorted, and the same array until the owner's links change. */
+export const gearIdsOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
+  kitOf(diary, collection, ownerId).gearIds;
+
+function gearIdsIn(links: readonly GearLink[]) {
+  const ids = links.map((link) => link.equipmentId).sort();
+  return ids.filter((id, index) => id !== ids[index - 1]);
+}
+
+/** Gathers changes to a diary, which stays as it is, and then builds the next diary once. */
+export function revisionOf(diary: Diary) {
+  const records = byCollection(() => new Map<string, StoredRecord>());
+  const kits = { recipeEquipment: new Map<string, Kit>(), brewEquipment: new Map<string, Kit>() };
+
+  function linksBeside(link: GearLink, collection: LinkCollection) {
+    const owner = (link as unknown as Record<'recipeId' | 'brewId', string>)[OWNER_FIELD[collection]];
+    let kit = kits[collection].get(owner);
+    if (!kit)
+      kits[collection].set(owner, (kit = { links: linksOf(diary, collection, owner).slice(), gearIds: [] }));
+    return kit.links;
+  }
+
+  return {
+    /** Takes in a record that beats the diary's own. Order does not matter, and repeats change nothing. */
+    take(collection: Collection, record: StoredRecord) {
+      const previous = records[collection].get(record.id) ?? diary.records[collection].get(record.id);
+      if (record === previous || !beats(record, previous)) return;
+      records[collection].set(record.id, record);
+      if (collection !== 'brewEquipment' && collection !== 'recipeEquipment') return;
+      if (isLive<LinkCollection>(previous)) {
+        const links = linksBeside(previous, collection);
+        links.splice(links.indexOf(previous), 1);
+      }
+      if (isLive<LinkCollection>(record)) linksBeside(record, collection).push(record);
+    },
+
+    finish(): Diary {
+      for (const changed of Object.values(kits))
+        changed.forEach((kit) => (kit.gearIds = gearIdsIn(kit.links)));
+
+      const leaving: Cup[] = [];
+      const arriving: Cup[] = [];
+      function replaceCup(brew: StoredRecord | undefined, id: string) {
+        const before = findCup(diary, id);
+        if (before) leaving.push(before);
+        const { gearIds } = kits.brewEquipment.get(id) ?? kitOf(diary, 'brewEquipment', id);
+        if (isLive<'brews'>(brew)) arriving.push({ brew, gearIds });
+      }
+      records.brews.forEach(replaceCup);
+      kits.brewEquipment.forEach(
+        (_, id) => records.brews.has(id) || replaceCup(diary.records.brews.get(id), id),
+      );
+      // Brews mostly arrive oldest first, and a sort has least to do on a list that is nearly in order.
+      arriving.reverse().sort(newestFirst);
+
+      return {
+        records: byCollection((name) => diary.records[name].with(records[name])),
+        kits: {
+          recipeEquipment: diary.kits.recipeEquipment.with(kits.recipeEquipment),
+          brewEquipment: diary.kits.brewEquipment.with(kits.brewEquipment),
+        },
+        timeline: reordered(diary.timeline, leaving, arriving),
+        timelineByBean: regrouped(diary.timelineByBean, 'beanId', leaving, arriving),
+        timelineByRecipe: regrouped(diary.timelineByRecipe, 'recipeId', leaving, arriving),
+      };
+    },
+  };
+}
+
+export function withRecords(diary: Diary, incoming: readonly SyncRecord[]): Diary {
+  const revision = revisionOf(diary);
+  for (const { collection, record } of incoming) revision.take(collection, record);
+  return revision.finish();
+}
+
+/** Puts the brews read in the background under a diary that may have been written to meanwhile. */
+export function withHistory(diary: Diary, history: Diary): Diary {
+  const { brews, brewEquipment } = history.records;
+  const whole: Diary = {
+    ...history,
+    records: { ...diary.records, brews, brewEquipment },
+    kits: { ...diary.kits, brewEquipment: history.kits.brewEquipment },
+  };
+  return withRecords(whole, entriesOf(diary, ['brews', 'brewEquipment']));
+}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import type { Collection, Cup } from '../domain/records';
-import { cupOf, find } from './diary';
+import { find, findCup } from './diary';
 import { recipeSetupOf, selectAllCups } from './selectors';
 import type { State, Store } from './state';
 
@@ -14,11 +14,7 @@ type Id = string | null | undefined;
 export const useRecord = <C extends Collection>(collection: C, id: Id) =>
   useAppSelector((state) => find(state.diary, collection, id));
 
-export const useCup = (id: Id) =>
-  useAppSelector(({ diary }) => {
-    const brew = find(diary, 'brews', id);
-    return brew && cupOf(diary, brew);
-  }, shallowEqual);
+export const useCup = (id: Id) => useAppSelector((state) => findCup(state.diary, id));
 
 export const useRecipeSetup = (id: Id) =>
   useAppSelector(({ diary }) => {

@@ -1,7 +1,12 @@
 import type { Collection, SyncRecord } from '../domain/records';
-import { recordIn, type Row } from './database';
-import { emptyDiary, withRecords } from './diary';
+import { recordIn, type Database, type Row } from './database';
+import { revisionOf, type Diary } from './diary';
+import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
+import { intactRecords } from './historyPage';
 import { historyLoaded, rowsLoaded, type Command, type UnreadableRow } from './state';
+
+/** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */
+const PAGES_AHEAD = 4;
 
 function readRows(rows: Row[], unreadable: UnreadableRow[] = []) {
   const records: SyncRecord[] = [];
@@ -16,25 +21,39 @@ function readRows(rows: Row[], unreadable: UnreadableRow[] = []) {
 export const loadFirstScreen =
   (): Command =>
   async (dispatch, _, { db }) => {
-    dispatch(rowsLoaded({ ...readRows(await db.firstScreen()), stage: 'newest' }));
+    const [rows, drafts] = await Promise.all([db.firstScreen(), db.readMeta(DRAFTS_KEY)]);
+    dispatch(rowsLoaded({ ...readRows(rows), stage: 'newest' }));
+    dispatch(draftsStored((drafts ?? {}) as Drafts));
   };
 
-/**
- * Reads the rest of the diary, once however often it is called. Brews are read a page at a time, so
- * that taps get through, and published together.
- */
-export const loadRest = (): Command => (dispatch, _, services) =>
-  (services.rest ??= (async () => {
+/** Reads every brew and link on top of `diary`, a page at a time, so that taps get through. */
+async function readHistory(db: Database, diary: Diary) {
+  const revision = revisionOf(diary);
+  const unreadable: UnreadableRow[] = [];
+  const pageCount = await db.pageCount();
+  let nextPage = 0;
+
+  async function takePages() {
+    while (nextPage < pageCount) {
+      const page = nextPage++;
+      const intact = intactRecords(await db.historyPage(page));
+      if (intact) {
+        intact.brews.forEach((brew) => revision.take('brews', brew));
+        intact.links.forEach((link) => revision.take('brewEquipment', link));
+      } else {
+        const { records } = readRows(await db.historyRows(page), unreadable);
+        for (const { collection, record } of records) revision.take(collection, record);
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: PAGES_AHEAD }, takePages));
+  return { history: revision.finish(), unreadable };
+}
+
+/** Reads the rest of the diary, once however often it is called. Old brews are published together. */
+export const loadRest = (): Command => (dispatch, getState, services) =>
+  (services.wholeDiaryRead ??= (async () => {
     const { db } = services;
     dispatch(rowsLoaded({ ...readRows(await db.shelf()), stage: 'shelf' }));
-    const unreadable: UnreadableRow[] = [];
-    let history = emptyDiary;
-    let rows = await db.brewPage();
-    while (rows.length > 0) {
-      // SQLite reads the next page while this one is parsed.
-      const next = db.brewPage(rows.at(-1));
-      history = withRecords(history, readRows(rows, unreadable).records);
-      rows = await next;
-    }
-    dispatch(historyLoaded({ history, unreadable, stage: 'whole' }));
+    dispatch(historyLoaded({ ...(await readHistory(db, getState().diary)), stage: 'whole' }));
   })());

@@ -64,8 +64,7 @@ export const selectNeedsAttention = ({ sync, runtime }: State) =>
   sync.paused || sync.newerFormat || Object.keys(runtime.unreadable).length > 0;
 
 export const selectRecipesUsing = select(
-  [selectRecipes, (state) => state.diary.links.recipeEquipment, (_, gearId: string) => gearId],
-  (recipes, links, gearId) =>
-    recipes.filter(({ id }) => links.get(id)?.some((link) => link.equipmentId === gearId)),
+  [selectRecipes, (state) => state.diary.kits.recipeEquipment, (_, gearId: string) => gearId],
+  (recipes, kits, gearId) => recipes.filter(({ id }) => kits.get(id)?.gearIds.includes(gearId)),
   LAST,
 );

@@ -1,9 +1,19 @@
 import type { Brew, Cup } from '../domain/records';
+import type { Table } from './table';
+
+/** Cups, newest first. */
+export type Timeline = readonly Cup[];
+
+export const NO_CUPS: Timeline = [];
 
 const isNewer = (a: Brew, b: Brew) => (a.brewedAt === b.brewedAt ? a.id > b.id : a.brewedAt > b.brewedAt);
 
-function positionOf(timeline: readonly Cup[], brew: Brew): number {
-  let [low, high] = [0, timeline.length];
+export const newestFirst = (a: Cup, b: Cup) => (isNewer(a.brew, b.brew) ? -1 : 1);
+
+/** Where the brew's cup is, or would go. */
+export function positionOf(timeline: Timeline, brew: Brew): number {
+  let low = 0;
+  let high = timeline.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (isNewer(timeline[middle]!.brew, brew)) low = middle + 1;
@@ -12,15 +22,44 @@ function positionOf(timeline: readonly Cup[], brew: Brew): number {
   return low;
 }
 
-/** The timeline, newest first, after a change. Only the change is sorted, never the years before it. */
-export function reordered(timeline: readonly Cup[], leaving: Brew[], arriving: Cup[]): readonly Cup[] {
-  const gone = new Set(leaving.map((brew) => positionOf(timeline, brew)));
-  const kept = gone.size > 0 ? timeline.filter((_, position) => !gone.has(position)) : timeline;
+function interleaved(a: Timeline, b: Timeline): Timeline {
+  const [many, few] = a.length > b.length ? [a, b] : [b, a];
+  if (few.length === 0) return many.length > 0 ? many : NO_CUPS;
   const merged: Cup[] = [];
   let next = 0;
-  for (const cup of [...arriving].sort((a, b) => (isNewer(a.brew, b.brew) ? -1 : 1))) {
-    for (const end = positionOf(kept, cup.brew); next < end; next++) merged.push(kept[next]!);
+  for (const cup of few) {
+    for (const end = positionOf(many, cup.brew); next < end; next++) merged.push(many[next]!);
     merged.push(cup);
   }
-  return merged.concat(kept.slice(next));
+  return merged.concat(many.slice(next));
+}
+
+/** The timeline after a change. Only the change is ever sorted, never the years before it. */
+export function reordered(timeline: Timeline, leaving: readonly Cup[], arriving: Timeline): Timeline {
+  const gone = new Set(leaving);
+  return interleaved(gone.size > 0 ? timeline.filter((cup) => !gone.has(cup)) : timeline, arriving);
+}
+
+function groupedBy(field: 'beanId' | 'recipeId', cups: readonly Cup[]) {
+  const groups = new Map<string, Cup[]>();
+  for (const cup of cups) {
+    const id = cup.brew[field];
+    if (id && !groups.get(id)?.push(cup)) groups.set(id, [cup]);
+  }
+  return groups;
+}
+
+/** The same change, made to the timelines of just the beans or recipes that it touches. */
+export function regrouped(
+  timelines: Table<Timeline>,
+  field: 'beanId' | 'recipeId',
+  leaving: readonly Cup[],
+  arriving: Timeline,
+): Table<Timeline> {
+  const [gone, come] = [groupedBy(field, leaving), groupedBy(field, arriving)];
+  const changed = new Map<string, Timeline>();
+  for (const id of new Set([...gone.keys(), ...come.keys()])) {
+    changed.set(id, reordered(timelines.get(id) ?? NO_CUPS, gone.get(id) ?? [], come.get(id) ?? []));
+  }
+  return timelines.with(changed);
 }

@@ -2,7 +2,7 @@ import { beats } from '../domain/merge';
 import { keyOf, readRecord, type SyncRecord } from '../domain/records';
 import { t } from '../i18n';
 import type { Meta } from './database';
-import { held, type Diary } from './diary';
+import { ownVersion, type Diary } from './diary';
 import { recordsWritten, type Command } from './state';
 
 /**
@@ -35,7 +35,8 @@ export const merge = (pulled: SyncRecord[], meta?: Meta) =>
       const winners = new Map<string, SyncRecord>();
       for (const entry of pulled) {
         const key = keyOf(entry.collection, entry.record.id);
-        if (beats(entry.record, winners.get(key)?.record ?? held(diary, entry))) winners.set(key, entry);
+        if (beats(entry.record, winners.get(key)?.record ?? ownVersion(diary, entry)))
+          winners.set(key, entry);
       }
       return [...winners.values()];
     },

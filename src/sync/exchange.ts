@@ -2,7 +2,7 @@ import { beats } from '../domain/merge';
 import { keyOf, readRecord, type SyncRecord } from '../domain/records';
 import { recordIn, type Database } from '../store/database';
 import { WIPE_KEY, type Wipe } from '../store/deleteCommands';
-import { entriesOf, held } from '../store/diary';
+import { entriesOf, ownVersion } from '../store/diary';
 import type { Store } from '../store/state';
 import { merge } from '../store/write';
 import { BOOKMARK_KEY, bookmarkSchema, type Bookmark } from './bookmark';
@@ -49,7 +49,7 @@ export async function createExchange(store: Store, db: Database, cloud: SyncStor
           continue;
         }
         if (skipped.size > 0) skipped.delete(keyOfBad(entry));
-        const ours = held(diary(), entry);
+        const ours = ownVersion(diary(), entry);
         if (!ours || !beats(ours, entry.record)) seen?.add(keyFor(entry));
         else if (wipe && ours.deletedAt && !entry.record.deletedAt && ours.createdAt <= wipe.upTo) {
           purgeDue = true;

@@ -37,8 +37,10 @@ export async function openDatabaseAsync(name) {
       disk.get(name).run(sql, params);
     },
     async getAllAsync(sql, ...params) {
+      const rows = query(sql, params, name);
+      // Read first and delivered late, so a page can be stale when it arrives.
       if (sql.includes('+collection')) await faults.historyGate;
-      return query(sql, params, name);
+      return rows;
     },
   };
 }

@@ -4,7 +4,7 @@ import { query } from '../../__tests__/support/sqlite';
 import { readRecord } from '../../domain/records';
 import { openDatabase } from '../database';
 import { deleteBean } from '../deleteCommands';
-import { emptyDiary, find, withRecords } from '../diary';
+import { cupsOfBean, cupsOfRecipe, emptyDiary, find, findCup, withHistory, withRecords } from '../diary';
 import { amend, saveBrew } from '../saveCommands';
 import { createStore } from '../state';
 import { merge } from '../write';
@@ -14,7 +14,9 @@ const small = fc.integer({ min: 0, max: 3 });
 const version = fc
   .tuple(fc.boolean(), fc.boolean(), small, small, small, small)
   .map(([isLink, dead, id, at, x, y]) => {
-    const content = isLink ? { brewId: `b${x}`, equipmentId: `e${y}` } : { brewedAt: stamp(x), overall: y };
+    const content = isLink
+      ? { brewId: `b${x}`, equipmentId: `e${y}` }
+      : { brewedAt: stamp(x), beanId: `bag${y}`, recipeId: at % 2 ? `r${x}` : null };
     const stamps = {
       id: `${isLink ? 'l' : 'b'}${id}`,
       updatedAt: stamp(at),
@@ -27,19 +29,51 @@ test('any order of arrival gives the same timeline, newest first, with the right
   fc.assert(
     fc.property(fc.array(version, { maxLength: 40 }), (versions) => {
       const oneByOne = versions.reduce((diary, entry) => withRecords(diary, [entry]), emptyDiary);
-      const { records, timeline } = withRecords(emptyDiary, [...versions].reverse());
-      expect(oneByOne.timeline).toEqual(timeline);
+      const atOnce = withRecords(emptyDiary, [...versions].reverse());
+      const { records, timeline } = atOnce;
+      const [written, read] = [0, 1].map((half) =>
+        withRecords(
+          emptyDiary,
+          versions.filter((_, index) => index % 2 === half),
+        ),
+      );
 
-      const live = (table) => [...table.values()].filter(({ deletedAt }) => !deletedAt);
+      const live = (table) => table.values().filter(({ deletedAt }) => !deletedAt);
       const gearOf = ({ id }) =>
         live(records.brewEquipment).flatMap((link) => (link.brewId === id ? link.equipmentId : []));
       const expected = live(records.brews)
         .sort((a, b) => (b.brewedAt + b.id).localeCompare(a.brewedAt + a.id))
         .map((record) => ({ brew: record, gearIds: [...new Set(gearOf(record))].sort() }));
       expect(timeline).toEqual(expected);
+
+      const cupsWith = (field, id) => expected.filter((cup) => cup.brew[field] === id);
+      for (const diary of [atOnce, oneByOne, withHistory(written, read)]) {
+        expect(diary.timeline).toEqual(expected);
+        expect(diary.records.brews.size).toBe(records.brews.values().length);
+        for (const n of [0, 1, 2, 3]) {
+          expect(cupsOfBean(diary, `bag${n}`)).toEqual(cupsWith('beanId', `bag${n}`));
+          expect(cupsOfRecipe(diary, `r${n}`)).toEqual(cupsWith('recipeId', `r${n}`));
+          expect(findCup(diary, `b${n}`)).toEqual(cupsWith('id', `b${n}`)[0]);
+        }
+      }
     }),
     { seed: 7, numRuns: 500 },
   );
+});
+
+test('a write keeps the identity of what it leaves alone, and changes no earlier diary', () => {
+  const [bag, other, mill] = [bean('Ridge'), bean('Valley'), gear('Mill', 'grinder')];
+  const cup = brew(bag, { recipeId: 'daily', gear: [mill] });
+  const before = withRecords(emptyDiary, entries([bag, other, mill, cup]));
+  const added = brew(other, { gear: [mill] });
+  const after = withRecords(before, entries([added]));
+  expect(findCup(after, cup.id)).toBe(before.timeline[0]);
+  expect(cupsOfBean(after, bag.id)).toBe(cupsOfBean(before, bag.id));
+  expect(cupsOfRecipe(after, 'daily')).toBe(cupsOfRecipe(before, 'daily'));
+  expect(after.records.beans).toBe(before.records.beans);
+  expect(withRecords(after, entries([bean('Peak')])).timeline).toBe(after.timeline);
+  expect(cupsOfBean(before, other.id)).toBe(cupsOfRecipe(after, null));
+  expect(find(before, 'brews', added.id)).toBeUndefined();
 });
 
 test('a tie goes to the tombstone, and a later edit beats it', () => {

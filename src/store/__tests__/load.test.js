@@ -1,0 +1,125 @@
+import { isDeepStrictEqual } from 'node:util';
+import { bean, brew, entries, gear } from '../../__tests__/support/records';
+import { faults, query } from '../../__tests__/support/sqlite';
+import { tombstoneOf } from '../../domain/merge';
+import { readRecord } from '../../domain/records';
+import { openDatabase } from '../database';
+import { cupsOfBean, findCup, ownVersion } from '../diary';
+import { DRAFTS_KEY } from '../drafts';
+import { intactRecords } from '../historyPage';
+import { loadFirstScreen, loadRest } from '../load';
+import { saveBrew } from '../saveCommands';
+import { createStore } from '../state';
+import { commit } from '../write';
+
+async function opened(records, meta) {
+  const db = await openDatabase('diary.db');
+  await db.write(records, false, meta);
+  return createStore(db);
+}
+
+const [bag, mill] = [bean('Ridge'), gear('Mill', 'grinder')];
+const cupsOf = (count) => Array.from({ length: count }, () => brew(bag, { gear: [mill] }));
+const deletion = ({ collection, record }) => ({ collection, record: tombstoneOf(record) });
+
+test('a page read before a write cannot undo it', async () => {
+  const cups = cupsOf(30);
+  const [deleted, edited] = cups.slice(-2);
+  const store = await opened(entries([bag, mill, ...cups]));
+  const diary = () => store.getState().diary;
+  await store.dispatch(loadFirstScreen());
+  let deliverPages;
+  const pagesRead = new Promise((resolve) => {
+    faults.historyGate = { then: (deliver) => resolve((deliverPages = deliver)) };
+  });
+  const loading = store.dispatch(loadRest());
+  await pagesRead;
+  expect(cupsOfBean(diary(), bag.id)).toHaveLength(20);
+
+  await store.dispatch(saveBrew({ overall: 5, gearIds: [] }, findCup(diary(), edited.id)));
+  await store.dispatch(commit(() => [deletion(deleted)]));
+  await store.dispatch(commit(() => entries(cupsOf(1))));
+  const untouched = findCup(diary(), cups[20].id);
+  deliverPages();
+  await loading;
+
+  expect(findCup(diary(), edited.id)).toMatchObject({ brew: { overall: 5 }, gearIds: [] });
+  expect(findCup(diary(), deleted.id)).toBeUndefined();
+  expect(findCup(diary(), cups[20].id)).toBe(untouched);
+  expect(cupsOfBean(diary(), bag.id)).toHaveLength(30);
+});
+
+test('damage anywhere in a long history costs only the damaged rows', async () => {
+  const cups = cupsOf(3000);
+  const store = await opened(entries([bag, mill, ...cups]));
+  const damage = [
+    [cups[1], '{"id":'],
+    [cups[600], JSON.stringify({ ...cups[600].record, overall: 9 })],
+    [cups[1100], `${JSON.stringify(cups[1100].record)},${JSON.stringify(brew(bag).record)}`],
+    [cups[1600], 'null'],
+    [cups[2100], ''],
+    [cups[2999].links[0], JSON.stringify({ ...cups[2999].links[0].record, equipmentId: 7 })],
+  ];
+  for (const [{ id }, body] of damage) query('UPDATE records SET body = ? WHERE id = ?', [body, id]);
+  await store.dispatch(loadRest());
+
+  const { diary, runtime } = store.getState();
+  expect(
+    Object.values(runtime.unreadable)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(damage.map(([{ id }]) => id).sort());
+  expect(diary.timeline).toHaveLength(2995);
+  expect(diary.timeline.filter(({ gearIds }) => gearIds.length !== 1)).toEqual([
+    findCup(diary, cups[2999].id),
+  ]);
+  for (const [{ id }, body] of damage)
+    expect(query('SELECT body FROM records WHERE id = ?', [id])).toEqual([{ body }]);
+});
+
+test('a sound row in another spelling is still read', async () => {
+  const [cup] = entries([brew(bag, { brewedAt: '2027-01-06T09:00:00+09:00', grind: undefined })]);
+  const store = await opened([cup]);
+  await store.dispatch(loadRest());
+  expect(ownVersion(store.getState().diary, cup)).toMatchObject({
+    brewedAt: '2027-01-06T00:00:00.000Z',
+    grind: null,
+  });
+});
+
+const ODD_VALUES = [
+  ...[undefined, null, true, false, [], {}, '', '3', 'v60', -1, 0, 1, 2.5, 5, 6, 10, 100, 101, 2001, 86_401],
+  ...[30, 31, 200, 201, 10_001].flatMap((length) => [
+    'x'.repeat(length),
+    '☕'.repeat(length),
+    '🫘'.repeat(length),
+  ]),
+  ...['2024-02-29', '2023-02-29', '2023-04-31', '2023-12-31', '2023-13-01'].map(
+    (day) => `${day}T23:59:59.999Z`,
+  ),
+  ...['2023-01-01T24:00:00.000Z', '2023-01-01T00:00:00Z', '2023-01-01T09:00:00+09:00', '2023-01-01'],
+];
+
+test('the quick check of history takes exactly the rows that the schemas leave as they are', () => {
+  const [cup, link] = entries([brew(bag, { gear: [mill], notTasted: true })]);
+  const cases = [cup, link, deletion(cup), deletion(link)].flatMap(({ collection, record }) =>
+    [...Object.keys(record), 'laterField'].flatMap((field) =>
+      ODD_VALUES.map((value) => ({ collection, body: JSON.stringify({ ...record, [field]: value }) })),
+    ),
+  );
+  const disagreements = cases.filter(({ collection, body }) => {
+    const page = { rowCount: 1, [collection === 'brews' ? 'brews' : 'links']: body };
+    const record = JSON.parse(body);
+    return (
+      Boolean(intactRecords(page)) !== isDeepStrictEqual(readRecord({ collection, record })?.record, record)
+    );
+  });
+  expect(disagreements).toEqual([]);
+});
+
+test('drafts are there with the first screen', async () => {
+  const drafts = { 'brew/new': { changedAt: '2027-01-06T00:00:00.000Z', values: { grind: '18' } } };
+  const store = await opened([], { [DRAFTS_KEY]: drafts });
+  await store.dispatch(loadFirstScreen());
+  expect(store.getState().drafts).toEqual(drafts);
+});
