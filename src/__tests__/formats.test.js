@@ -23,7 +23,7 @@ async function expectWholeDiary() {
   );
   expect(field(/Taste chart/).props['aria-label']).toContain('Acidity 5');
   await tap(/Daily v2/);
-  await tap(/Changed here/);
+  await tap(/^Daily(?! v2)/);
   ['Bloom first', 'Go-to', 'Mill'].forEach(sees);
   await go('/beans');
   lacks('Deleted');

@@ -107,12 +107,12 @@ test('the bean’s last cup with the recipe is one tap away', async () => {
   await seed(ridge, other, daily, cup(ridge, '14', 2), cup(ridge, '16', 5), cup(other, '18', 3));
   await launch('/brew/new');
   await choose('Recipe', 'Daily');
-  expect(screen.queryByTestId('last-cup')).toBeNull();
+  sees('In use');
   await choose('Bean', 'Ridge');
   expect(valueOf('Grind')).toBe('18');
   const offer = within(screen.getByTestId('last-cup'));
-  expect([offer.getByText('grind 16'), offer.getByText('★ 5')]).toHaveLength(2);
-  await tap('Use these settings');
+  expect([offer.getByText(/grind 16/), offer.getByText(/★ 5/)]).toHaveLength(2);
+  await tap('Use last cup');
   expect(valueOf('Grind')).toBe('16');
 });
 
@@ -146,9 +146,11 @@ test('Brew again copies that cup, never its date, scores or notes', async () => 
 
 test('Brew again on a finished bag asks for a bean, and leaves deleted gear out', async () => {
   const [done, cone] = [bean('Done', { finished: true }), gear('Cone', 'dripper')];
-  await seed(done, bean('Open'), cone, brew(done, { gear: [cone, { id: 'deleted' }] }));
-  await launch();
+  const cup = brew(done, { gear: [cone, { id: 'deleted' }] });
+  await seed(done, bean('Open'), cone, cup);
+  await launch(`/brew/${cup.id}`);
   await tap('Brew again');
+  sees('The bag “Done” is finished. Choose a bean.');
   await tap('Overall 3 of 5');
   await tap('Save');
   sees('Bean is required');

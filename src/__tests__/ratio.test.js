@@ -14,11 +14,11 @@ import {
   stored,
   tap,
   valueOf,
-  within,
+  type,
 } from './support/app';
 import { bean, recipe } from './support/records';
 
-const liveRatio = () => within(screen.getByTestId('ratio-figure')).getByText(/^1:/).props.children;
+const amounts = () => ['Dose', 'Water', 'Ratio'].map(valueOf);
 
 async function newRecipe(values) {
   await launch('/recipe/new');
@@ -32,7 +32,7 @@ async function chooseUnit(unit) {
 
 test('check 4: dose 15 and water 250 are listed as 1:16.7', async () => {
   await newRecipe();
-  expect([liveRatio(), valueOf('Ratio')]).toEqual(['1:16.7', '16.7']);
+  expect(valueOf('Ratio')).toBe('16.7');
   await tap('Save');
   sees('V60 · 1:16.7 · Trial');
   expect(stored('recipes')[0]).toMatchObject({ tempC: null, grind: null, timeSec: 180 });
@@ -47,21 +47,25 @@ test('a decimal comma is saved with the field still focused', async () => {
   expect(stored('recipes')[0].doseG).toBe(15.5);
 });
 
-test('tapping a number selects it', async () => {
-  await newRecipe();
+test('tapping a number or a grind selects it, so that typing replaces it', async () => {
+  await newRecipe({ Grind: '15' });
   TextInput.prototype.setSelection.mockClear();
   fireEvent(field('Water'), 'focus');
   fireEvent(field('Grind'), 'focus');
-  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, 3]]);
+  fireEvent(field('Name'), 'focus');
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([
+    [0, 3],
+    [0, 2],
+  ]);
 });
 
 test('changing the dose leaves the water, and offers to keep the ratio', async () => {
   await newRecipe();
   lacks(/^Keep/);
   for (const typed of ['', '1', '12']) await fill({ Dose: typed });
-  expect([valueOf('Water'), liveRatio()]).toEqual(['250', '1:20.8']);
+  expect(amounts()).toEqual(['12', '250', '20.8']);
   await tap('Keep 1:16.7 · 200 g');
-  expect([valueOf('Water'), liveRatio()]).toEqual(['200', '1:16.7']);
+  expect(amounts()).toEqual(['12', '200', '16.7']);
   lacks(/^Keep/);
   await fill({ Dose: '18' });
   sees('Keep 1:16.7 · 300 g');
@@ -79,16 +83,92 @@ test('with water typed first, the digits of the first dose offer nothing', async
   sees('Keep 1:16.7 · 300 g');
 });
 
-test.each(['2.3', '1:2,3'])('ratio typed as %s sets the water', async (Ratio) => {
-  await newRecipe({ Dose: '18', Ratio });
-  expect([valueOf('Water'), valueOf('Dose'), liveRatio()]).toEqual(['41.4', '18', '1:2.3']);
+test('a kept ratio is the ratio that is then shown', async () => {
+  await newRecipe();
+  await fill({ Dose: '17' });
+  await tap('Keep 1:16.7 · 283.3 g');
+  expect(amounts()).toEqual(['17', '283.3', '16.7']);
 });
 
-test('a ratio typed before the dose is offered once there is one', async () => {
+test('changing the water leaves the dose, and offers the dose that keeps the ratio', async () => {
+  await newRecipe();
+  await fill({ Water: '500' });
+  expect(amounts()).toEqual(['15', '500', '33.3']);
+  await tap('Keep 1:16.7 · 30 g');
+  expect(amounts()).toEqual(['30', '500', '16.7']);
+});
+
+test('water that Save would refuse is not offered', async () => {
+  await newRecipe({ Dose: '60', Water: '1500' });
+  await fill({ Dose: '80' });
+  sees('Keep 1:25.0 · 2000 g');
+  await fill({ Dose: '100' });
+  lacks(/^Keep/);
+});
+
+test.each([
+  ['18', '2.3', '41.4', '2.3'],
+  ['18', '1:2,3', '41.4', '2.3'],
+  ['19', '1.879', '35.7', '1.9'],
+  ['15', '16.667', '250', '16.7'],
+])('at %s g, the ratio %s sets the water', async (Dose, Ratio, water, shown) => {
+  await newRecipe({ Dose, Ratio });
+  expect(amounts()).toEqual([Dose, water, shown]);
+});
+
+test.each([
+  ['Dose', ['2', '20']],
+  ['Water', ['3', '32', '320']],
+])('on a blank form, a ratio and the %s give the other amount', async (label, keys) => {
   await launch('/recipe/new');
-  await fill({ Ratio: '16', Dose: '20' });
-  await tap('Keep 1:16.0 · 320 g');
-  expect(valueOf('Water')).toBe('320');
+  await fill({ Ratio: '16' });
+  await type(label, keys);
+  fireEvent(field(label), 'blur');
+  expect(amounts()).toEqual(['20', '320', '16.0']);
+});
+
+test.each([
+  ['backspaced', ['16.', '16', '1', '']],
+  ['mistyped and cleared', ['6', '60', '60g', '60g/', '60g/L', '60g/', '60g', '60', '6', '']],
+])('a ratio that is %s leaves the water as it was', async (_, keys) => {
+  await newRecipe();
+  await type('Ratio', keys);
+  expect(valueOf('Water')).toBe('250');
+  await tap('Save');
+  expect(stored('recipes')).toMatchObject([{ doseG: 15, waterG: 250 }]);
+});
+
+test.each([
+  ['27.3', '0:27', 27],
+  ['27,5', '0:28', 28],
+])('%s seconds shows as %s, and is stored so', async (typed, shown, timeSec) => {
+  await newRecipe({ Minutes: '' });
+  expect(field('Seconds').props.inputMode).toBe('decimal');
+  await type('Seconds', [typed]);
+  expect(screen.getByText(`Time · ${shown}`, { includeHiddenElements: true })).toBeTruthy();
+  fireEvent(field('Seconds'), 'blur');
+  expect(valueOf('Seconds')).toBe(String(timeSec));
+  await tap('Save');
+  expect(stored('recipes')[0].timeSec).toBe(timeSec);
+});
+
+test('200 while set to °C is refused, with 200 °F one tap away', async () => {
+  await newRecipe({ Temperature: '200' });
+  await tap('Save');
+  sees('Temperature must be from 0 °C to 100 °C');
+  await tap('200 °F (93.3 °C)');
+  await tap('Save');
+  expect(stored('recipes')).toMatchObject([{ tempC: 93.3 }]);
+});
+
+test('only a plain-number grind has Grind down and Grind up', async () => {
+  await newRecipe({ Grind: '10.5' });
+  await tap('Grind down');
+  await tap('Grind down');
+  await tap('Grind up');
+  expect(valueOf('Grind')).toBe('10.4');
+  await fill({ Grind: '1.5.2' });
+  expect(screen.queryByRole('button', { name: /^Grind/ })).toBeNull();
 });
 
 test('water out of range gets the usual message, however it came about', async () => {
@@ -138,7 +218,7 @@ test.each([
 ])('a %s recipe fits', async (method, values, shown) => {
   await launch('/recipe/new');
   await choose('Method', method);
-  expect(Boolean(screen.queryByText(/water means the yield in the cup/))).toBe(method === 'Espresso');
+  expect(Boolean(screen.queryByText('What is in the cup'))).toBe(method === 'Espresso');
   await fill({ Name: 'Published', ...values });
   await tap('Save');
   await tap(/Published/);

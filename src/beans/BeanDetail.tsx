@@ -1,20 +1,26 @@
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { dayText, roastAgeText } from '../domain/dates';
-import type { Bean } from '../domain/records';
+import { bestCup } from '../domain/bag';
+import { dayOf, dayText, roastAgeText } from '../domain/dates';
+import type { Bean, Cup } from '../domain/records';
+import { setupOf } from '../domain/setup';
 import { amountText, joined } from '../domain/wording';
 import { t } from '../i18n';
 import { deleteBean } from '../store/deleteCommands';
 import { useAppDispatch, useAppSelector, useCupsOf, useRecord } from '../store/hooks';
 import { amend } from '../store/saveCommands';
+import { Button } from '../ui/Button';
 import { Fact } from '../ui/facts';
-import { Card, layout } from '../ui/layout';
+import { BelowTheFold, Card, layout } from '../ui/layout';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { reportFailure } from '../ui/toast';
-import { cupSection } from '../widgets/cupRows';
+import { cupSection } from '../widgets/CupRow';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
+import { brewAgain } from '../widgets/routes';
+import { ScoreTag } from '../widgets/ScoreTag';
+import { SetupCard } from '../widgets/SetupCard';
 import { TasteCard } from '../widgets/TasteCard';
 
 export function BeanDetail() {
@@ -27,9 +33,11 @@ function BeanPage({ bean }: { bean: Bean }) {
   const dispatch = useAppDispatch();
   const cups = useCupsOf('bean', id);
   const today = useAppSelector((state) => state.runtime.today);
+  const best = cups && bestCup(cups);
   const header = (
     <>
       <DetailTitle name={bean.name} caption={joined([bean.roaster, bean.origin])} />
+      {best && <BestCup cup={best} />}
       <Card>
         <Fact
           label={t('field.roastDate')}
@@ -53,7 +61,9 @@ function BeanPage({ bean }: { bean: Bean }) {
           />
         </View>
       </Card>
-      <TasteCard cups={cups} />
+      <BelowTheFold>
+        <TasteCard cups={cups} />
+      </BelowTheFold>
     </>
   );
   return (
@@ -63,7 +73,22 @@ function BeanPage({ bean }: { bean: Bean }) {
       consequence={cups && t('bean.deleteBody', { count: cups.length })}
       deletion={deleteBean(id)}
     >
-      <List header={header} sections={[cupSection(cups)]} />
+      <List header={header} sections={[cupSection(cups, { on: 'bean' })]} />
     </DetailScreen>
+  );
+}
+
+function BestCup({ cup }: { cup: Cup }) {
+  const { id, method, brewedAt, overall, notes } = cup.brew;
+  return (
+    <SetupCard
+      setup={setupOf(cup)}
+      title={t('brew.offer.best')}
+      caption={joined([t(`method.${method}`), dayText(dayOf(brewedAt))])}
+      corner={<ScoreTag score={overall} />}
+      notes={notes}
+    >
+      <Button icon="again" label={t('action.brewAgain')} onPress={() => brewAgain(id)} />
+    </SetupCard>
   );
 }

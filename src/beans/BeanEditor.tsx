@@ -1,29 +1,32 @@
-import { useFormContext, useWatch } from 'react-hook-form';
-import { beanDraft, beanForm } from '../domain/forms';
+import { useMemo } from 'react';
+import { beanDraft, beanForm, type BeanDraft } from '../domain/forms';
 import { PROCESSES } from '../domain/vocabulary';
 import { t } from '../i18n';
-import { useAppDispatch, useRecord } from '../store/hooks';
+import { useRecord } from '../store/hooks';
 import { saveBean } from '../store/saveCommands';
-import { Editor } from '../ui/Editor';
-import { FormDate, FormInput, FormSelect } from '../ui/formFields';
+import { formFields } from '../ui/formFields';
 import { Card } from '../ui/layout';
 import { optionsOf } from '../ui/pickerProps';
 import { Absent, useAsOpened, useParams } from '../widgets/opening';
+import { RecordEditor } from '../widgets/RecordEditor';
+
+const { useField, FormDate, FormInput, FormSelect } = formFields<BeanDraft>();
 
 const PROCESS_OPTIONS = optionsOf(['', ...PROCESSES], (process) => t(`process.${process || 'unset'}`));
 
 export function BeanEditor() {
   const { id } = useParams();
-  const dispatch = useAppDispatch();
   const opened = useAsOpened(useRecord('beans', id));
+  const schema = useMemo(() => beanForm(opened), [opened]);
   if (id && !opened) return <Absent />;
   return (
-    <Editor
+    <RecordEditor
+      kind="beans"
+      params={{ id }}
       title={t(opened ? 'bean.edit' : 'bean.new')}
-      home="/beans"
-      schema={beanForm}
+      schema={schema}
       draft={() => beanDraft(opened)}
-      save={(values) => dispatch(saveBean(values, opened))}
+      save={(values) => saveBean(values, opened)}
     >
       <Card>
         <FormInput name="name" label={t('field.name')} />
@@ -37,21 +40,15 @@ export function BeanEditor() {
         <ProcessFields />
         <FormInput name="flavourNotes" kind="notes" label={t('field.flavourNotes')} />
       </Card>
-    </Editor>
+    </RecordEditor>
   );
 }
 
 function ProcessFields() {
-  const { setValue } = useFormContext();
-  const isOther = useWatch({ name: 'process' }) === 'other';
+  const isOther = useField('process').value === 'other';
   return (
     <>
-      <FormSelect
-        name="process"
-        label={t('field.process')}
-        options={PROCESS_OPTIONS}
-        onChosen={() => setValue('processOther', '')}
-      />
+      <FormSelect name="process" label={t('field.process')} options={PROCESS_OPTIONS} />
       {isOther && <FormInput name="processOther" label={t('field.processOther')} />}
     </>
   );

@@ -1,18 +1,28 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { beanChoices } from '../domain/choices';
 import { t } from '../i18n';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector, useRecord } from '../store/hooks';
 import { selectBeans } from '../store/selectors';
 import { RoundButton } from '../ui/Button';
-import { useFormField } from '../ui/formFields';
+import { Field } from '../ui/Field';
+import { layout } from '../ui/layout';
 import { Select } from '../ui/Select';
-import { space } from '../ui/theme';
+import { Notice } from '../ui/states';
 import { addRecord } from '../widgets/routes';
+import { useField } from './brewFields';
 
-/** `openedWith` is the bean of the brew being edited, which stays a choice when its bag is finished. */
-export function BeanChoice({ openedWith = '' }: { openedWith?: string }) {
-  const field = useFormField<string>('beanId');
+type Props = {
+  /** The bean of the cup that is being edited or brewed again. */
+  sourceId?: string;
+  /** A saved cup's bag stays a choice when it is finished. */
+  isSaved: boolean;
+};
+
+export function BeanChoice({ sourceId = '', isSaved }: Props) {
+  const field = useField('beanId');
+  const source = useRecord('beans', sourceId);
+  const openedWith = isSaved ? sourceId : '';
   const beans = useAppSelector(selectBeans);
 
   const addedId = useAppSelector((state) => state.runtime.lastAdded.beans);
@@ -30,20 +40,20 @@ export function BeanChoice({ openedWith = '' }: { openedWith?: string }) {
   }, [beans, openedWith, field.value]);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.select}>
-        <Select label={t('field.bean')} options={options} {...field} />
-      </View>
-      <View style={styles.add}>
+    <Field problems={[field.problem]}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Select
+            bare
+            label={t('field.bean')}
+            options={options}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        </View>
         <RoundButton kind="soft" icon="plus" label={t('action.addBean')} onPress={() => addRecord('beans')} />
       </View>
-    </View>
+      {!field.value && source?.finished && <Notice text={t('brew.finishedBag', { name: source.name })} />}
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  select: { flex: 1 },
-  // Level with the field, under its label.
-  add: { paddingTop: space.xl },
-});

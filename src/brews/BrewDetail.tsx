@@ -1,26 +1,28 @@
-import { View } from 'react-native';
-import { changeSummary, setupOf } from '../domain/comparison';
-import { momentText } from '../domain/dates';
+import { previousCup } from '../domain/bag';
+import { departureSummary, progressSummary } from '../domain/changeWording';
+import { dayText, momentText } from '../domain/dates';
 import type { Cup } from '../domain/records';
-import { tallyOf } from '../domain/statistics';
+import { setupOf } from '../domain/setup';
+import { isTasted, tallyOf } from '../domain/statistics';
 import { joined } from '../domain/wording';
 import { t } from '../i18n';
 import { deleteBrew } from '../store/deleteCommands';
-import { useAppSelector, useCup, useRecipeSetup } from '../store/hooks';
-import { selectUnitsAndGear } from '../store/selectors';
+import { cupsOfBean } from '../store/diary';
+import { useAppSelector, useCup, useRecipeWithGear, useRecord } from '../store/hooks';
+import { selectRecipeLabels } from '../store/labels';
+import { selectIsWhole, selectUnitsAndGear } from '../store/selectors';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { Card, layout, Wrap } from '../ui/layout';
-import { RowCard } from '../ui/RowCard';
+import { LinkRow } from '../ui/RowCard';
 import { Page } from '../ui/Screen';
-import { SectionTitle, Text } from '../ui/Text';
-import { brewAgain, useBrewNames } from '../widgets/cupRows';
+import { Text } from '../ui/Text';
+import { useBeanLabel } from '../widgets/CupRow';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
+import { addTasteScores, brewAgain, compare, openRecord, saveAsRecipe } from '../widgets/routes';
 import { ScoreTag } from '../widgets/ScoreTag';
 import { SetupCard } from '../widgets/SetupCard';
 import { TasteRadar } from '../widgets/TasteRadar';
-import { openRecord, saveAsRecipe } from '../widgets/routes';
 
 export function BrewDetail() {
   const cup = useCup(useParams().id);
@@ -29,22 +31,19 @@ export function BrewDetail() {
 
 function CupPage({ cup }: { cup: Cup }) {
   const { brew } = cup;
-  const { beanName } = useBrewNames(brew);
-  const recipe = useRecipeSetup(brew.recipeId);
-  const unitsAndGear = useAppSelector(selectUnitsAndGear);
   return (
     <DetailScreen kind="brews" id={brew.id} consequence={t('brew.deleteBody')} deletion={deleteBrew(brew.id)}>
       <Page>
         <DetailTitle
-          name={beanName}
+          name={useBeanLabel(brew)}
           caption={joined([t(`method.${brew.method}`), momentText(brew.brewedAt)])}
         />
-        <SetupCard setup={setupOf(cup)} />
+        <SetupCard setup={setupOf(cup)} corner={<ScoreTag score={brew.overall} />} notes={brew.notes} />
         <Wrap>
           <Button
             icon="again"
             label={t('action.brewAgain')}
-            onPress={() => brewAgain(brew)}
+            onPress={() => brewAgain(brew.id)}
             style={layout.grow}
           />
           <Button
@@ -54,30 +53,73 @@ function CupPage({ cup }: { cup: Cup }) {
             style={layout.grow}
           />
         </Wrap>
-        <Card>
-          <View style={layout.row}>
-            <SectionTitle style={layout.fill}>{t('taste.title')}</SectionTitle>
-            <Text variant="small">{t('field.overall')}</Text>
-            <ScoreTag score={brew.overall} />
-          </View>
-          <TasteRadar oneCup tally={tallyOf([cup])} />
+        <Links cup={cup} />
+        <Card title={t('taste.title')}>
+          {isTasted(brew) ? (
+            <TasteRadar oneCup tally={tallyOf([cup])} />
+          ) : (
+            <>
+              <Text variant="title">{t('taste.notTasted')}</Text>
+              <Text tone="secondary">{t('taste.notTastedBody')}</Text>
+              <Button kind="soft" label={t('taste.add')} onPress={() => addTasteScores(brew.id)} />
+            </>
+          )}
         </Card>
-        {brew.notes && (
-          <Card title={t('field.notes')}>
-            <Text selectable>{brew.notes}</Text>
-          </Card>
-        )}
-        {recipe && (
-          <RowCard
-            icon="book"
-            title={recipe.name}
-            note={changeSummary(recipe, setupOf(cup), unitsAndGear) || t('change.asRecipe')}
-            lines={[]}
-            trailing={<Icon name="next" />}
-            onPress={() => openRecord('recipes', recipe.id)}
-          />
-        )}
       </Page>
     </DetailScreen>
+  );
+}
+
+/** The cup before this one, the recipe and the bag. */
+function Links({ cup }: { cup: Cup }) {
+  const { brew } = cup;
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
+  const bean = useRecord('beans', brew.beanId);
+  const source = useRecipeWithGear(brew.recipeId);
+  const recipeLabel = useAppSelector((state) => selectRecipeLabels(state).get(brew.recipeId ?? ''));
+  const previous = useAppSelector((state) => {
+    const cups = cupsOfBean(state.diary, brew.beanId);
+    return (
+      previousCup(cups, brew) ?? (selectIsWhole(state) ? previousCup(cups, brew, 'anyMethod') : undefined)
+    );
+  });
+  if (!bean && !source && !previous) return null;
+  return (
+    <Card compact>
+      {previous && (
+        <LinkRow
+          icon="swap"
+          title={t('brew.sinceLast')}
+          note={progressSummary(previous, cup, unitsAndGear)}
+          onPress={() => compare({ a: previous.brew.id, b: brew.id })}
+        />
+      )}
+      {source && (
+        <LinkRow
+          icon="book"
+          title={recipeLabel ?? ''}
+          note={departureSummary(cup, source, unitsAndGear)}
+          onPress={() => openRecord('recipes', source.recipe.id)}
+          action={
+            <Button
+              inBar
+              kind="soft"
+              label={t('action.compare')}
+              onPress={() => compare({ a: source.recipe.id, b: brew.id })}
+            />
+          }
+        />
+      )}
+      {bean && (
+        <LinkRow
+          icon="bean"
+          title={bean.name}
+          lines={[
+            joined([bean.roaster, bean.roastDate && t('brew.roasted', { date: dayText(bean.roastDate) })]),
+          ]}
+          onPress={() => openRecord('beans', bean.id)}
+        />
+      )}
+    </Card>
   );
 }

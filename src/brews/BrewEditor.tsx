@@ -1,83 +1,107 @@
-import { router } from 'expo-router';
-import { useWatch } from 'react-hook-form';
-import { setupOf } from '../domain/comparison';
+import { useMemo } from 'react';
+import { lastCup } from '../domain/bag';
 import { brewForm, type BrewDraft } from '../domain/forms';
-import { blankSetup, copyOf, newBrewDraft, savedBrewDraft, type RecipeSetup } from '../domain/prefill';
-import type { Cup } from '../domain/records';
+import { blankSetup, copyOf, newBrewDraft, savedBrewDraft, withoutLostGear } from '../domain/prefill';
+import type { Cup, RecipeWithGear } from '../domain/records';
+import { setupOf } from '../domain/setup';
 import { t } from '../i18n';
-import { find } from '../store/diary';
-import { useAppStore, useCup, useRecipeSetup } from '../store/hooks';
+import { cupsOfRecipe, find } from '../store/diary';
+import { useAppSelector, useCup, useRecipeWithGear } from '../store/hooks';
 import { saveBrew } from '../store/saveCommands';
 import { selectUnitsAndGear } from '../store/selectors';
 import type { State } from '../store/state';
-import { Editor } from '../ui/Editor';
-import { FormDate, FormInput } from '../ui/formFields';
 import { BelowTheFold, Card } from '../ui/layout';
-import { Text } from '../ui/Text';
 import { GearSelect } from '../widgets/GearSelect';
-import { Absent, useAsOpened, useParams } from '../widgets/opening';
+import { Absent, useAsOpened, useCanOpen, useParams } from '../widgets/opening';
 import { ParameterFields } from '../widgets/ParameterFields';
+import { RecordEditor } from '../widgets/RecordEditor';
+import { showHome } from '../widgets/routes';
+import { SetupReader } from '../widgets/setupForm';
 import { BeanChoice } from './BeanChoice';
-import { LastCupOffer } from './LastCupOffer';
+import { FormDate, FormInput, useField } from './brewFields';
+import { CupOffers } from './CupOffers';
+import { OverallScore } from './OverallScore';
 import { RecipeChoice } from './RecipeChoice';
-import { OverallScore, TasteSliders } from './scoreFields';
+import { RecipeSteps } from './RecipeSteps';
+import { TasteSliders } from './TasteSliders';
 
-function freshDraft(state: State, again?: Cup, recipe?: RecipeSetup): BrewDraft {
-  const unitsAndGear = selectUnitsAndGear(state);
-  const last = again ?? state.diary.timeline[0];
-  const source = again ? setupOf(again) : recipe;
+function freshDraft(state: State, again?: Cup, recipe?: RecipeWithGear): BrewDraft {
+  const { diary, units } = state;
+  const beanOf = (cup?: Cup) => find(diary, 'beans', cup?.brew.beanId);
+  const copy = (source: Cup | RecipeWithGear) => copyOf(source, selectUnitsAndGear(state));
+  if (again) return newBrewDraft(copy(again), beanOf(again), find(diary, 'recipes', again.brew.recipeId));
+  const last = lastCup(diary.timeline);
+  if (!recipe) return newBrewDraft(blankSetup(units, last), beanOf(last));
+  const beans = [lastCup(cupsOfRecipe(diary, recipe.recipe.id)), last].map(beanOf);
   return newBrewDraft(
-    source ? copyOf(source, unitsAndGear) : blankSetup(unitsAndGear, last),
-    find(state.diary, 'beans', last?.brew.beanId),
-    again ? find(state.diary, 'recipes', again.brew.recipeId) : recipe,
+    copy(recipe),
+    beans.find((bean) => bean && !bean.finished),
+    recipe.recipe,
   );
 }
+
+const withoutDeleted = (draft: BrewDraft, state: State): BrewDraft => ({
+  ...draft,
+  beanId: find(state.diary, 'beans', draft.beanId)?.id ?? '',
+  recipeId: find(state.diary, 'recipes', draft.recipeId)?.id ?? '',
+  setup: withoutLostGear(draft.setup, selectUnitsAndGear(state)),
+});
 
 export function BrewEditor() {
-  const params = useParams<'id' | 'again' | 'recipe'>();
-  const store = useAppStore();
-  const cup = useAsOpened(useCup(params.id ?? params.again));
-  const recipe = useRecipeSetup(params.recipe);
-  if ((params.id ?? params.again) && !cup) return <Absent />;
-  const opened = params.id ? cup : undefined;
+  const {
+    id,
+    again,
+    recipe: recipeId,
+    kept,
+    first,
+  } = useParams<'id' | 'again' | 'recipe' | 'kept' | 'first'>();
+  const cup = useAsOpened(useCup(id ?? again));
+  const recipe = useRecipeWithGear(recipeId);
+  const saved = id ? cup : undefined;
+  const schema = useMemo(() => brewForm(saved?.brew), [saved]);
+  // The bean last used with a recipe may be among the cups that are still being read.
+  const knowsBean = useAppSelector(({ diary }) => !recipeId || cupsOfRecipe(diary, recipeId).length > 0);
+  const canOpen = useCanOpen(knowsBean && (!again || cup !== undefined));
+  if ((id && !cup) || !canOpen) return <Absent />;
   return (
-    <Editor
-      title={t(opened ? 'brew.edit' : 'brew.new')}
-      home="/"
-      schema={brewForm}
-      draft={() =>
-        opened
-          ? savedBrewDraft(opened, selectUnitsAndGear(store.getState()))
-          : freshDraft(store.getState(), cup, recipe)
-      }
-      save={(values) => store.dispatch(saveBrew(values, opened))}
-      afterSave={opened ? undefined : () => router.dismissTo('/')}
+    <RecordEditor
+      kind="brews"
+      params={{ id, again, recipe: recipeId, kept }}
+      title={t(saved ? 'brew.edit' : 'brew.new')}
+      schema={schema}
+      draft={(state) => (saved ? savedBrewDraft(saved, state.units) : freshDraft(state, cup, recipe))}
+      resume={saved ? undefined : withoutDeleted}
+      save={(values) => saveBrew(values, saved)}
+      afterSave={saved ? undefined : () => showHome('brews')}
+      keepsForLater={!saved}
     >
-      <BrewFields opened={opened} />
-    </Editor>
+      <SetupReader>
+        <BrewFields saved={saved} sourceBeanId={cup?.brew.beanId} tasteFirst={first === 'taste'} />
+      </SetupReader>
+    </RecordEditor>
   );
 }
 
-function BrewFields({ opened }: { opened?: Cup }) {
-  const recipe = useRecipeSetup(useWatch<BrewDraft, 'recipeId'>({ name: 'recipeId' }));
+type FieldsProps = { saved?: Cup; sourceBeanId?: string; tasteFirst: boolean };
 
+function BrewFields({ saved, sourceBeanId, tasteFirst }: FieldsProps) {
+  const chosen = useRecipeWithGear(useField('recipeId').value);
+  const setup = useMemo(() => chosen && setupOf(chosen), [chosen]);
   return (
     <>
-      <Card>
-        <BeanChoice openedWith={opened?.brew.beanId} />
-        <RecipeChoice recipe={recipe} />
-        {recipe && !opened && <LastCupOffer recipe={recipe} />}
+      {tasteFirst && <TasteSliders />}
+      <Card compact>
+        <BeanChoice sourceId={sourceBeanId} isSaved={Boolean(saved)} />
+        <RecipeChoice recipe={chosen} saved={saved} />
+        {!saved && <CupOffers recipeId={chosen?.recipe.id ?? null} />}
       </Card>
+      {/* Above the parameters, where the keypad does not cover it while the time is typed. */}
       <OverallScore />
-      <ParameterFields recipe={recipe} />
-      {recipe?.steps && (
-        <Card title={t('field.steps')}>
-          <Text>{recipe.steps}</Text>
-        </Card>
-      )}
+      <ParameterFields recipe={setup} />
       <BelowTheFold>
-        <TasteSliders />
-        <GearSelect recipe={recipe} />
+        {chosen?.recipe.steps && <RecipeSteps recipe={chosen.recipe} steps={chosen.recipe.steps} />}
+        {!tasteFirst && <TasteSliders />}
+        <GearSelect recipe={setup} />
         <Card>
           <FormInput name="notes" kind="notes" label={t('field.notes')} />
           <FormDate name="brewedAt" kind="moment" label={t('field.brewedAt')} />

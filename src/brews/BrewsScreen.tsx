@@ -1,32 +1,45 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { dayOf } from '../domain/dates';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectNeedsAttention } from '../store/selectors';
-import { Button, RoundButton } from '../ui/Button';
+import { Button } from '../ui/Button';
+import { FloatingButton } from '../ui/FloatingButton';
 import { List, section } from '../ui/List';
 import { Controls, TabScreen } from '../ui/Screen';
 import { EmptyState, Notice } from '../ui/states';
+import { size } from '../ui/theme';
+import { addRecord, openSettings } from '../widgets/routes';
 import { TimelineRow } from './TimelineRow';
+import { WaitingDrafts } from './WaitingDrafts';
 
-const logBrew = () => router.navigate('/brew/new');
+const logBrew = () => addRecord('brews');
+
+const DRAFTS = section('drafts', ['all'], { key: (name) => name, render: () => <WaitingDrafts /> });
 
 export const BrewsScreen = memo(function BrewsScreen() {
   const cups = useAppSelector((state) => state.diary.timeline);
+  const added = useAppSelector((state) => state.runtime.lastAdded.brews);
   const attention = useAppSelector(selectNeedsAttention) && (
-    <Notice text={t('sync.attention')}>
-      <Button kind="plain" label={t('sync.openSettings')} onPress={() => router.navigate('/settings')} />
-    </Notice>
+    <Controls>
+      <Notice text={t('sync.attention')}>
+        <Button kind="plain" label={t('sync.openSettings')} onPress={openSettings} />
+      </Notice>
+    </Controls>
   );
 
   if (cups.length === 0) {
     return (
       <TabScreen title={t('tab.index')}>
-        <EmptyState icon="cup" title={t('brew.emptyTitle')} body={t('brew.emptyBody')}>
+        {attention}
+        <EmptyState
+          icon="cup"
+          title={t('brew.emptyTitle')}
+          body={t('brew.emptyBody')}
+          above={<WaitingDrafts />}
+        >
           <Button icon="plus" label={t('action.logBrew')} onPress={logBrew} />
-          <Button kind="soft" label={t('action.addBean')} onPress={() => router.navigate('/bean/new')} />
-          {attention}
+          <Button kind="soft" label={t('action.addBean')} onPress={() => addRecord('beans')} />
         </EmptyState>
       </TabScreen>
     );
@@ -34,19 +47,18 @@ export const BrewsScreen = memo(function BrewsScreen() {
 
   const timeline = section('cup', cups, {
     key: (cup) => cup.brew.id,
-    render: ({ brew }, index) => {
+    render: (cup, index) => {
       const newer = cups[index - 1];
-      const opensDay = !newer || dayOf(newer.brew.brewedAt) !== dayOf(brew.brewedAt);
-      return <TimelineRow brew={brew} newest={!newer} opensDay={opensDay} />;
+      return (
+        <TimelineRow cup={cup} opensDay={!newer || dayOf(newer.brew.brewedAt) !== dayOf(cup.brew.brewedAt)} />
+      );
     },
   });
   return (
-    <TabScreen
-      title={t('tab.index')}
-      action={<RoundButton icon="plus" label={t('action.logBrew')} onPress={logBrew} />}
-    >
-      {attention && <Controls>{attention}</Controls>}
-      <List sections={[timeline]} />
+    <TabScreen title={t('tab.index')}>
+      {attention}
+      <List sections={[DRAFTS, timeline]} reveal={added} footerRoom={size.floating} />
+      <FloatingButton icon="plus" label={t('action.logBrew')} onPress={logBrew} />
     </TabScreen>
   );
 });

@@ -1,49 +1,65 @@
-import { useMemo, useState } from 'react';
-import { blankSetup, copyOf, overwritesTyping, type RecipeSetup, type SetupDraft } from '../domain/prefill';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { differences } from '../domain/differences';
+import { copyOf } from '../domain/prefill';
+import type { Cup, RecipeWithGear } from '../domain/records';
+import { setupOf } from '../domain/setup';
+import { canUndo, withFill, withUndo } from '../domain/setupEdits';
 import { t } from '../i18n';
-import { find } from '../store/diary';
 import { useAppSelector, useAppStore } from '../store/hooks';
-import { recipeSetupOf, selectUnitsAndGear, selectRecipeChoices } from '../store/selectors';
-import { Button } from '../ui/Button';
-import { FormSelect } from '../ui/formFields';
-import { Notice } from '../ui/states';
-import { useSetupDraft } from './useSetupDraft';
+import { findRecipeWithGear, selectRecipeChoices, selectUnitsAndGear } from '../store/selectors';
+import { Chip } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { Select } from '../ui/Select';
+import { useEditSetup, useSetup } from '../widgets/setupForm';
+import { useField } from './brewFields';
 
-/** Choosing a recipe fills the form. `recipe` is the one chosen now. */
-export function RecipeChoice({ recipe }: { recipe?: RecipeSetup }) {
+type Props = { recipe?: RecipeWithGear; saved?: Cup };
+
+/** Choosing a recipe fills a new cup. A `saved` cup keeps what was recorded, with the recipe's settings a tap away. */
+export function RecipeChoice({ recipe, saved }: Props) {
   const store = useAppStore();
+  const field = useField('recipeId');
   const choices = useAppSelector(selectRecipeChoices);
   const options = useMemo(() => [{ value: '', label: t('brew.noRecipe') }, ...choices], [choices]);
-  const { present, fill } = useSetupDraft();
-  const [replaced, setReplaced] = useState<SetupDraft | null>(null);
+  const edit = useEditSetup();
 
-  function prefill(id: string) {
+  function choose(id: string) {
     const state = store.getState();
-    const unitsAndGear = selectUnitsAndGear(state);
-    const chosen = find(state.diary, 'recipes', id);
-    if (!chosen) return;
-    const next = copyOf(recipeSetupOf(state.diary, chosen), unitsAndGear);
-    const filled = recipe ? copyOf(recipe, unitsAndGear) : blankSetup(unitsAndGear, state.diary.timeline[0]);
-    // Browsing on through recipes keeps the offer, so the typed values are never out of reach.
-    if (overwritesTyping(present(), filled, next)) setReplaced(present());
-    fill(next);
+    const chosen = findRecipeWithGear(state.diary, id);
+    field.onChange(id);
+    if (chosen && !saved) edit((draft) => withFill(draft, copyOf(chosen, selectUnitsAndGear(state))));
   }
 
+  const isAnother = saved && recipe?.recipe.id !== saved.brew.recipeId;
   return (
-    <>
-      <FormSelect name="recipeId" label={t('field.recipe')} options={options} onChosen={prefill} />
-      {replaced && (
-        <Notice text={t('brew.replaced')}>
-          <Button
-            kind="plain"
-            label={t('action.undo')}
-            onPress={() => {
-              fill(replaced);
-              setReplaced(null);
-            }}
-          />
-        </Notice>
-      )}
-    </>
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Select bare label={t('field.recipe')} options={options} value={field.value} onChange={choose} />
+      </View>
+      <FillAction onOffer={isAnother ? recipe : undefined} />
+    </View>
   );
 }
+
+/** Undo, once a recipe or an earlier cup has replaced an entry; else the way to a recipe that is on offer. */
+function FillAction({ onOffer }: { onOffer?: RecipeWithGear }) {
+  const { draft, reading } = useSetup();
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
+  const edit = useEditSetup();
+  if (canUndo(draft)) return <UndoChip />;
+  if (!onOffer || differences(setupOf(onOffer), reading.setup, unitsAndGear).length === 0) return null;
+  return (
+    <Chip
+      label={t('brew.useRecipe')}
+      onPress={() => edit((present) => withFill(present, copyOf(onOffer, unitsAndGear)))}
+    />
+  );
+}
+
+const UndoChip = memo(function UndoChip() {
+  const edit = useEditSetup();
+  return (
+    <Chip icon="again" label={t('action.undo')} hint={t('brew.undoHint')} onPress={() => edit(withUndo)} />
+  );
+});

@@ -1,65 +1,77 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clockText, dayHeading, dayOf, momentText } from '../domain/dates';
-import type { Brew } from '../domain/records';
+import { lastCup } from '../domain/bag';
+import { clockText, dayHeading, dayOf } from '../domain/dates';
+import type { Brew, Cup } from '../domain/records';
 import { t } from '../i18n';
+import { cupsOfBean, find } from '../store/diary';
 import { useAppSelector } from '../store/hooks';
-import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { ListHeading } from '../ui/List';
-import { RowBody } from '../ui/RowCard';
 import { Press } from '../ui/Press';
 import { BAR_TEXT, Text } from '../ui/Text';
 import { color, radius, size, space } from '../ui/theme';
-import { brewAgain, openBrew, useBrewNames } from '../widgets/cupRows';
-import { ScoreTag } from '../widgets/ScoreTag';
+import { CupRow, useBeanLabel } from '../widgets/CupRow';
+import { brewAgain } from '../widgets/routes';
 
-type Props = { brew: Brew; opensDay: boolean; newest: boolean };
-
-export const TimelineRow = memo(function TimelineRow({ brew, opensDay, newest }: Props) {
-  const { beanName, recipeName, howMade } = useBrewNames(brew);
+export const TimelineRow = memo(function TimelineRow({ cup, opensDay }: { cup: Cup; opensDay: boolean }) {
+  const { brew } = cup;
   const today = useAppSelector((state) => state.runtime.today);
+  const isLastOfOpenBag = useAppSelector(
+    ({ diary }) =>
+      find(diary, 'beans', brew.beanId)?.finished === false &&
+      lastCup(cupsOfBean(diary, brew.beanId))?.brew.id === brew.id,
+  );
   return (
-    <View testID="brew-row">
+    <>
       {opensDay && <ListHeading>{dayHeading(dayOf(brew.brewedAt), today)}</ListHeading>}
       <View style={styles.row}>
-        <Text variant="small" {...BAR_TEXT} style={styles.clock}>
-          {clockText(brew.brewedAt)}
-        </Text>
         <View style={styles.track}>
-          <View style={styles.spine} />
+          <Text variant="small" {...BAR_TEXT}>
+            {clockText(brew.brewedAt)}
+          </Text>
           <View style={styles.dot} />
+          <View style={styles.spine} />
         </View>
-        <View style={[layout.card, styles.card]}>
-          <Press
-            accessibilityHint={momentText(brew.brewedAt)}
-            onPress={() => openBrew(brew)}
-            style={styles.open}
-          >
-            <RowBody
-              title={beanName}
-              lines={[recipeName, howMade]}
-              trailing={<ScoreTag score={brew.overall} />}
-            />
-          </Press>
-          {newest && (
-            <View style={styles.again}>
-              <Chip icon="again" label={t('action.brewAgain')} onPress={() => brewAgain(brew)} />
-            </View>
-          )}
+        <View style={layout.fill}>
+          <CupRow on="timeline" cup={cup} footer={isLastOfOpenBag && <BrewAgain brew={brew} />} />
         </View>
       </View>
-    </View>
+    </>
   );
 });
 
+/** With the cup's note beside it, which says what to change. */
+function BrewAgain({ brew }: { brew: Brew }) {
+  return (
+    <Press
+      aria-label={t('action.brewAgain')}
+      accessibilityHint={useBeanLabel(brew)}
+      onPress={() => brewAgain(brew.id)}
+      style={[layout.row, styles.again]}
+    >
+      <Icon name="again" side={size.smallIcon} />
+      <Text variant="label" tone="accent" style={layout.rigid}>
+        {t('action.brewAgain')}
+      </Text>
+      <Text variant="fine" numberOfLines={1} style={[layout.fill, styles.note]}>
+        {brew.notes}
+      </Text>
+    </Press>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
-  clock: { width: size.clock, paddingTop: space.lg + size.spine, textAlign: 'center' },
-  track: { width: space.lg, alignItems: 'center', paddingTop: space.lg + space.xs },
-  spine: { position: 'absolute', top: 0, bottom: 0, width: size.spine, backgroundColor: color.inset },
+  row: { flexDirection: 'row', gap: space.xs, marginLeft: -space.xs },
+  track: { width: size.timeTrack, alignItems: 'center', gap: space.xs, paddingTop: space.md },
+  spine: { flex: 1, width: size.spine, backgroundColor: color.inset },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.pill, backgroundColor: color.fill },
-  card: { flex: 1, padding: 0, gap: 0, marginBottom: space.sm },
-  open: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.lg },
-  again: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  again: {
+    minHeight: size.target,
+    marginHorizontal: space.md,
+    borderTopWidth: size.hairline,
+    borderTopColor: color.inset,
+  },
+  note: { textAlign: 'right' },
 });

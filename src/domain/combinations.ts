@@ -1,4 +1,4 @@
-import { gearOf, onlyGrinder, type UnitsAndGear } from './comparison';
+import { gearOf, onlyGrinder, type UnitsAndGear } from './setup';
 import type { Cup, Gear } from './records';
 import { addTo, emptyTally, meanOf, type Tally } from './statistics';
 

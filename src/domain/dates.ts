@@ -9,6 +9,11 @@ export type Day = string;
 
 export const dayOf = (moment: Date | string | number): Day => lightFormat(moment, 'yyyy-MM-dd');
 
+/** Two phones' clocks are never quite together. */
+const CLOCK_SLACK_MS = 60_000;
+
+export const isAhead = (instant: string) => Date.parse(instant) > Date.now() + CLOCK_SLACK_MS;
+
 const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(parseISO(to), parseISO(from));
 
 export const dayText = (day: Day) => format(parseISO(day), t('date.day'));

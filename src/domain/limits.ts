@@ -9,6 +9,8 @@ export const RANGE = {
   score: { min: 1, max: 5 },
 } satisfies Record<string, Range>;
 
+export const SCORES = [1, 2, 3, 4, 5];
+
 /** Where a taste slider rests until it is touched. */
 export const RESTING_SCORE = 3;
 

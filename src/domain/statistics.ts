@@ -25,7 +25,7 @@ export const emptyTally = (): Tally => ({
 });
 
 /** A phone on release 1.0 keeps the marker when its user moves a slider, so the scores have the last word. */
-export const isTasted = (brew: Brew) =>
+export const isTasted = (brew: Pick<Brew, Attribute | 'notTasted'>) =>
   !brew.notTasted || ATTRIBUTES.some((name) => brew[name] !== RESTING_SCORE);
 
 // Spelled out, because this runs once per cup and a loop over names is several times slower.

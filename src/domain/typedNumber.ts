@@ -23,7 +23,8 @@ export function plainText(text: string): string {
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g, '')
     .replace(/[\uff01-\uff5e\u2103\u2109]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u066b\u3002]/g, '.')
-    .replace(/[\u2212\u2013]/g, '-')
+    .replace(/[\u2212\u2010-\u2014]/g, '-')
+    .replace(/[\u301c\u2248]/g, '~')
     .replace(/[\u0660-\u17e9]/g, (character) => {
       const code = character.charCodeAt(0);
       const zero = ZEROS.find((start) => code >= start && code <= start + 9);
@@ -35,11 +36,19 @@ export function plainText(text: string): string {
 
 export const refused = (problem: string): Reading<never> => ({ value: null, problem });
 
-export function readNumber(label: string, typed: string, suffixes: Suffixes = []): Reading {
-  const text = plainText(typed);
-  if (!text) return { value: null };
+/** Plain text without the "~" of an estimate. */
+export const numberText = (typed: string) => plainText(typed).replace(/^~\s*/, '');
+
+/**
+ * Messages name the cause and never propose a number: dropping a unit or a separator changes the value.
+ * A `fine` number, such as a ratio, is never in the thousands and may have any decimals.
+ */
+export function readNumber(label: string, typed: string, suffixes: Suffixes = [], fine = false): Reading {
+  if (!plainText(typed)) return { value: null };
+  const text = numberText(typed);
   if (text.length > LONGEST) return refused(t('problem.notNumber', { label }));
   if (/^-\s*[\d.,]/.test(text)) return refused(t('problem.negative', { label }));
+  if (/\d\D*(-|~|to)\s*\d/.test(text)) return refused(t('problem.oneValue', { label }));
 
   const [, digits = '', suffix = ''] = /^\+?(\d{1,3}\s\d{3}(?!\d)[\d.,]*|[\d.,]+)\s*(.*)$/.exec(text) ?? [];
   if (!/\d/.test(digits)) return refused(t('problem.notNumber', { label }));
@@ -48,12 +57,12 @@ export function readNumber(label: string, typed: string, suffixes: Suffixes = []
 
   const [whole = '', fraction = '', ...more] = digits.replace(/\s/, '').split(/[.,]/);
   if (more.length > 0) return refused(t('problem.separators', { label }));
-  if (fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole)) {
-    return refused(t('problem.thousands', { label, digits, plain: whole + fraction }));
+  if ((fine ? fraction === '000' : fraction.length === 3) && /^[1-9]\d{0,2}$/.test(whole)) {
+    return refused(t('problem.thousands', { label, digits }));
   }
   const number = Number(`${whole || 0}.${fraction || 0}`);
   const value = rounded(unit?.[1]?.(number) ?? number, 6);
-  return value === rounded(value, 2) ? { value } : refused(t('problem.decimals', { label }));
+  return fine || value === rounded(value, 2) ? { value } : refused(t('problem.decimals', { label }));
 }
 
 export function inRange(label: string, reading: Reading, range: Range, show: (limit: number) => string) {

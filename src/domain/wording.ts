@@ -24,16 +24,14 @@ export const clockParts = (timeSec: number) => ({
   seconds: timeSec % 60,
 });
 
-export function durationText(timeSec: number): string {
-  const { hours, minutes, seconds } = clockParts(timeSec);
-  if (hours === 0) return `${minutes}:${String(seconds).padStart(2, '0')}`;
-  return [
-    amountText(hours, t('unit.hours')),
-    minutes && amountText(minutes, t('unit.minutes')),
-    seconds && amountText(seconds, t('unit.seconds')),
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** "3:30", or "12 h 30 min" where the time, or the one it stands `beside`, has hours. It never breaks across lines. */
+export function durationText(timeSec: number, beside = timeSec): string {
+  const parts = clockParts(timeSec);
+  if (clockParts(beside).hours === 0) return `${parts.minutes}:${String(parts.seconds).padStart(2, '0')}`;
+  return (['hours', 'minutes', 'seconds'] as const)
+    .flatMap((part) => (parts[part] ? amountText(parts[part], t(`unit.${part}`)) : []))
+    .join(' ')
+    .replace(/ /g, '\u00a0');
 }
 
 export function parameterText(
@@ -57,4 +55,18 @@ export function parameterText(
     case 'grind':
       return values.grind ?? t('none');
   }
+}
+
+/** A cup's settings in short, each with the fields that it stands for. What was left blank is left out. */
+export function figuresOf(values: BrewParameters, units: Units) {
+  const text = (field: ParameterField | 'ratio') => parameterText(field, values, units);
+  const figures = [
+    { fields: ['dose', 'water'], text: t('change.fromTo', { from: values.doseG, to: text('water') }) },
+    { fields: ['ratio'], text: text('ratio') },
+    { fields: ['time'], text: text('time') },
+    values.grind !== null &&
+      ({ fields: ['grind'], text: t('change.grind', { value: values.grind }) } as const),
+    values.tempC !== null && ({ fields: ['temperature'], text: text('temperature') } as const),
+  ] as const;
+  return figures.filter((figure) => figure !== false);
 }

@@ -7,7 +7,7 @@ import { selectRecipesUsing } from '../store/selectors';
 import { Card } from '../ui/layout';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
-import { cupSection } from '../widgets/cupRows';
+import { cupSection } from '../widgets/CupRow';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
 import { recipeSection } from '../widgets/RecipeRow';
@@ -48,7 +48,10 @@ function GearPage({ gear }: { gear: Gear }) {
       }
       deletion={deleteGear(id)}
     >
-      <List header={header} sections={[recipeSection(recipes, t('gear.linkedRecipes')), cupSection(cups)]} />
+      <List
+        header={header}
+        sections={[recipeSection(recipes, t('gear.linkedRecipes')), cupSection(cups, { on: 'gear' })]}
+      />
     </DetailScreen>
   );
 }

@@ -1,28 +1,30 @@
-import { gearDraft, gearForm } from '../domain/forms';
+import { gearDraft, gearForm, type GearDraft } from '../domain/forms';
 import { GEAR_TYPES } from '../domain/vocabulary';
 import { t } from '../i18n';
-import { useAppDispatch, useRecord } from '../store/hooks';
+import { useRecord } from '../store/hooks';
 import { saveGear } from '../store/saveCommands';
-import { Editor } from '../ui/Editor';
-import { FormInput, FormSelect } from '../ui/formFields';
+import { formFields } from '../ui/formFields';
 import { Card } from '../ui/layout';
 import { optionsOf } from '../ui/pickerProps';
 import { Absent, useAsOpened, useParams } from '../widgets/opening';
+import { RecordEditor } from '../widgets/RecordEditor';
+
+const { FormInput, FormSelect } = formFields<GearDraft>();
 
 const TYPE_OPTIONS = optionsOf(GEAR_TYPES, (type) => t(`gearType.${type}`));
 
 export function GearEditor() {
   const { id } = useParams();
-  const dispatch = useAppDispatch();
   const opened = useAsOpened(useRecord('equipment', id));
   if (id && !opened) return <Absent />;
   return (
-    <Editor
+    <RecordEditor
+      kind="equipment"
+      params={{ id }}
       title={t(opened ? 'gear.edit' : 'gear.new')}
-      home="/gear"
       schema={gearForm}
       draft={() => gearDraft(opened)}
-      save={(values) => dispatch(saveGear(values, opened))}
+      save={(values) => saveGear(values, opened)}
     >
       <Card>
         <FormInput name="name" label={t('field.name')} />
@@ -35,6 +37,6 @@ export function GearEditor() {
           placeholder={t('gear.suitsHint')}
         />
       </Card>
-    </Editor>
+    </RecordEditor>
   );
 }

@@ -1,31 +1,33 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { counterpartOf } from '../domain/lineage';
+import { cupChoices, idOf, isCup, olderFirst, type Side } from '../domain/sides';
 import { t } from '../i18n';
-import { useAppSelector, useRecipeSetup } from '../store/hooks';
-import { selectRecipeChoices, selectRecipes } from '../store/selectors';
-import { Button, RoundButton } from '../ui/Button';
+import { cupsOfBean } from '../store/diary';
+import { useAppSelector, useCup, useRecipeWithGear } from '../store/hooks';
+import { selectIsWhole, selectRecipeChoices, selectRecipes } from '../store/selectors';
+import { Button } from '../ui/Button';
 import { Card, layout } from '../ui/layout';
 import { Page, StackScreen } from '../ui/Screen';
 import { Select } from '../ui/Select';
-import { EmptyState } from '../ui/states';
+
+import { EmptyState, Loading } from '../ui/states';
 import { Text } from '../ui/Text';
+import { size } from '../ui/theme';
 import { useParams } from '../widgets/opening';
+import { addRecord, HOME } from '../widgets/routes';
 import { Comparison } from './Comparison';
-import { addRecord } from '../widgets/routes';
+
+function useSide(id: string | undefined): Side | undefined {
+  const [cup, recipe] = [useCup(id), useRecipeWithGear(id)];
+  return cup ?? recipe;
+}
 
 export function CompareScreen() {
-  const enough = useAppSelector((state) => selectRecipes(state).length >= 2);
   return (
-    <StackScreen title={t('action.compare')} home="/recipes">
-      {enough ? (
-        <ChosenPair />
-      ) : (
-        <EmptyState icon="swap" title={t('compare.tooFewTitle')} body={t('compare.tooFewBody')}>
-          <Button icon="plus" label={t('action.addRecipe')} onPress={() => addRecord('recipes')} />
-        </EmptyState>
-      )}
+    <StackScreen title={t('action.compare')} home={HOME.recipes}>
+      <ChosenPair />
     </StackScreen>
   );
 }
@@ -33,20 +35,28 @@ export function CompareScreen() {
 function ChosenPair() {
   const params = useParams<'a' | 'b'>();
   const book = useAppSelector(selectRecipes);
-  const a = useRecipeSetup(params.a);
-  const b = useRecipeSetup(params.b ?? (a && counterpartOf(a, book)?.id));
-  const choose = (first = '', second?: string) => router.setParams({ a: first, b: second });
+  const isWhole = useAppSelector(selectIsWhole);
+  const a = useSide(params.a);
+  const counterpartId = isCup(a) ? a.brew.recipeId : a && counterpartOf(a.recipe, book)?.id;
+  const b = useSide(params.b ?? counterpartId ?? undefined);
+  const [older, newer] = olderFirst(a, b);
+
+  if (!isWhole && ((params.a && !a) || (params.b && !b))) return <Loading />;
+  if (book.length < 2 && !isCup(a) && !isCup(b)) {
+    return (
+      <EmptyState icon="swap" title={t('compare.tooFewTitle')} body={t('compare.tooFewBody')}>
+        <Button icon="plus" label={t('action.addRecipe')} onPress={() => addRecord('recipes')} />
+      </EmptyState>
+    );
+  }
   return (
     <Page>
-      <Card style={layout.row}>
-        <View style={[layout.fill, layout.stack]}>
-          <RecipePicker side="a" value={a?.id} onChange={(id) => choose(id, id === b?.id ? a?.id : b?.id)} />
-          <RecipePicker side="b" value={b?.id} onChange={(id) => choose(id === a?.id ? b?.id : a?.id, id)} />
-        </View>
-        <RoundButton kind="soft" icon="swap" label={t('compare.swap')} onPress={() => choose(b?.id, a?.id)} />
+      <Card compact>
+        <SidePicker label={t('compare.older')} side={older} other={newer} />
+        <SidePicker label={t('compare.newer')} side={newer} other={older} />
       </Card>
-      {a && b ? (
-        <Comparison a={a} b={b} />
+      {older && newer ? (
+        <Comparison older={older} newer={newer} />
       ) : (
         <Text tone="secondary" center>
           {t('compare.chooseTwo')}
@@ -56,14 +66,34 @@ function ChosenPair() {
   );
 }
 
-type PickerProps = { side: 'a' | 'b'; value?: string; onChange: (id: string) => void };
-
-function RecipePicker({ side, value = '', onChange }: PickerProps) {
-  const choices = useAppSelector(selectRecipeChoices);
-  const isUnset = value === '';
-  const options = useMemo(
-    () => (isUnset ? [{ value: '', label: t('compare.choose') }, ...choices] : choices),
-    [choices, isUnset],
+/** Offers every recipe and, where a cup is being compared, the other cups of its bean. */
+function SidePicker({ label, side, other }: { label: string; side?: Side; other?: Side }) {
+  const beanId = [side, other].find(isCup)?.brew.beanId;
+  const cups = useAppSelector((state) => cupsOfBean(state.diary, beanId));
+  const recipes = useAppSelector(selectRecipeChoices);
+  const [value, otherId] = [side ? idOf(side) : '', other ? idOf(other) : ''];
+  const options = useMemo(() => {
+    const choices = [...cupChoices(cups), ...recipes].filter(
+      (choice) => choice.value !== otherId || otherId === value,
+    );
+    return value ? choices : [{ value, label: t('compare.choose') }, ...choices];
+  }, [cups, recipes, value, otherId]);
+  return (
+    <View style={layout.row}>
+      <Text variant="label" aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <View style={layout.fill}>
+        <Select
+          bare
+          label={label}
+          value={value}
+          options={options}
+          onChange={(id) => router.setParams({ a: id, b: otherId || undefined })}
+        />
+      </View>
+    </View>
   );
-  return <Select label={t(`compare.${side}`)} value={value} options={options} onChange={onChange} />;
 }
+
+const styles = StyleSheet.create({ label: { minWidth: size.floating } });

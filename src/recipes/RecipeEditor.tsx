@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { recipeForm, type RecipeDraft } from '../domain/forms';
 import {
   blankSetup,
@@ -6,59 +5,74 @@ import {
   recipeDraftFromCup,
   revisionDraft,
   savedRecipeDraft,
+  withoutLostGear,
 } from '../domain/prefill';
 import { t } from '../i18n';
 import { find } from '../store/diary';
-import { useAppStore, useCup, useRecipeSetup } from '../store/hooks';
+import { useCup, useRecipeWithGear } from '../store/hooks';
 import { saveRecipe } from '../store/saveCommands';
-import { selectUnitsAndGear, selectRecipes } from '../store/selectors';
-import { Editor } from '../ui/Editor';
-import { FormInput, FormSelect } from '../ui/formFields';
+import { selectRecipes, selectUnitsAndGear } from '../store/selectors';
+import type { State } from '../store/state';
+import { formFields } from '../ui/formFields';
 import { Card } from '../ui/layout';
 import { GearSelect } from '../widgets/GearSelect';
-import { Absent, useAsOpened, useParams } from '../widgets/opening';
+import { Absent, useAsOpened, useCanOpen, useParams } from '../widgets/opening';
 import { ParameterFields } from '../widgets/ParameterFields';
+import { RecordEditor } from '../widgets/RecordEditor';
+import { showInstead } from '../widgets/routes';
+import { SetupReader } from '../widgets/setupForm';
 import { STATUS_OPTIONS } from './statusOptions';
 
-export function RecipeEditor() {
-  const params = useParams<'id' | 'revise' | 'brew'>();
-  const store = useAppStore();
-  const recipe = useAsOpened(useRecipeSetup(params.id ?? params.revise));
-  const cup = useAsOpened(useCup(params.brew));
-  if (((params.id ?? params.revise) && !recipe) || (params.brew && !cup)) return <Absent />;
-  const opened = params.id ? recipe : undefined;
+const { FormInput, FormSelect } = formFields<RecipeDraft>();
 
-  function draft(): RecipeDraft {
-    const state = store.getState();
+export function RecipeEditor() {
+  const { id, revise, brew } = useParams<'id' | 'revise' | 'brew'>();
+  const source = useAsOpened(useRecipeWithGear(id ?? revise));
+  const cup = useAsOpened(useCup(brew));
+  const canOpen = useCanOpen(!brew || cup !== undefined);
+  if ((id && !source) || !canOpen) return <Absent />;
+  const opened = id ? source : undefined;
+
+  function draft(state: State): RecipeDraft {
     const [unitsAndGear, book] = [selectUnitsAndGear(state), selectRecipes(state)];
-    if (opened) return savedRecipeDraft(opened, unitsAndGear);
-    if (recipe) return revisionDraft(recipe, book, unitsAndGear);
-    if (!cup) return newRecipeDraft(blankSetup(unitsAndGear));
+    if (opened) return savedRecipeDraft(opened, state.units);
+    if (source) return revisionDraft(source, book, unitsAndGear);
+    if (!cup) return newRecipeDraft(blankSetup(state.units));
     const bean = find(state.diary, 'beans', cup.brew.beanId);
     const parent = find(state.diary, 'recipes', cup.brew.recipeId);
     return recipeDraftFromCup(cup, { bean, parent, book }, unitsAndGear);
   }
 
-  // A recipe made from another page opens, since going back would not show it.
-  const isDerived = !opened && Boolean(recipe ?? cup);
   return (
-    <Editor
+    <RecordEditor
+      kind="recipes"
+      params={{ id, revise, brew }}
       title={t(opened ? 'recipe.edit' : 'recipe.new')}
-      home="/recipes"
       schema={recipeForm}
       draft={draft}
-      save={(values) => store.dispatch(saveRecipe(values, { opened, brewId: cup?.brew.id }))}
-      afterSave={isDerived ? (id) => router.replace({ pathname: '/recipe/[id]', params: { id } }) : undefined}
+      resume={
+        opened
+          ? undefined
+          : (values, state) => ({
+              ...values,
+              setup: withoutLostGear(values.setup, selectUnitsAndGear(state)),
+            })
+      }
+      save={(values) => saveRecipe(values, { opened, brewId: cup?.brew.id })}
+      // A recipe made from another page opens, since going back would not show it.
+      afterSave={(revise ?? brew) ? (savedId) => showInstead('recipes', savedId) : undefined}
     >
       <Card>
         <FormInput name="name" label={t('field.name')} />
       </Card>
-      <ParameterFields />
-      <GearSelect />
+      <SetupReader>
+        <ParameterFields />
+        <GearSelect />
+      </SetupReader>
       <Card>
         <FormInput name="steps" kind="notes" label={t('field.steps')} />
         <FormSelect name="status" label={t('field.status')} options={STATUS_OPTIONS} />
       </Card>
-    </Editor>
+    </RecordEditor>
   );
 }

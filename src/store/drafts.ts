@@ -3,8 +3,17 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** The meta row that holds every draft. */
 export const DRAFTS_KEY = 'drafts';
 
+/** How an editor was opened: its kind of record, and the parameters of its route. */
+export type Opening = {
+  kind: 'brews' | 'beans' | 'recipes' | 'equipment';
+  params: Record<string, string | undefined>;
+};
+
 /** What an editor holds and has not saved. It stays on this phone and counts in no figure. */
-export type Draft = { changedAt: string; values: unknown };
+export type Draft = Opening & { changedAt: string; values: Record<string, unknown> };
+
+/** An editor that is opened the same way again finds its draft. */
+export const draftKey = ({ kind, params }: Opening) => `${kind} ${JSON.stringify(params)}`;
 
 export type Drafts = Record<string, Draft>;
 

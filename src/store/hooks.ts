@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
-import type { Collection, Cup } from '../domain/records';
-import { find, findCup } from './diary';
-import { recipeSetupOf, selectAllCups } from './selectors';
+import type { Collection } from '../domain/records';
+import { cupsOfBean, cupsOfRecipe, find, findCup, type Diary } from './diary';
+import { findRecipeWithGear, selectIsWhole } from './selectors';
 import type { State, Store } from './state';
 
 export const useAppSelector = useSelector.withTypes<State>();
@@ -16,20 +16,17 @@ export const useRecord = <C extends Collection>(collection: C, id: Id) =>
 
 export const useCup = (id: Id) => useAppSelector((state) => findCup(state.diary, id));
 
-export const useRecipeSetup = (id: Id) =>
-  useAppSelector(({ diary }) => {
-    const recipe = find(diary, 'recipes', id);
-    return recipe && recipeSetupOf(diary, recipe);
-  }, shallowEqual);
+export const useRecipeWithGear = (id: Id) =>
+  useAppSelector((state) => findRecipeWithGear(state.diary, id), shallowEqual);
 
-const BELONGS = {
-  bean: (cup: Cup, id: string) => cup.brew.beanId === id,
-  recipe: (cup: Cup, id: string) => cup.brew.recipeId === id,
-  gear: (cup: Cup, id: string) => cup.gearIds.includes(id),
+const CUPS_OF = {
+  bean: cupsOfBean,
+  recipe: cupsOfRecipe,
+  gear: (diary: Diary, id: string) => diary.timeline.filter(({ gearIds }) => gearIds.includes(id)),
 };
 
 /** The cups made with a bean, a recipe or a piece of gear; null while older cups are still being read. */
-export function useCupsOf(kind: keyof typeof BELONGS, id: string) {
-  const cups = useAppSelector(selectAllCups);
-  return useMemo(() => cups?.filter((cup) => BELONGS[kind](cup, id)) ?? null, [cups, kind, id]);
+export function useCupsOf(kind: keyof typeof CUPS_OF, id: string) {
+  const diary = useAppSelector((state) => (selectIsWhole(state) ? state.diary : null));
+  return useMemo(() => diary && CUPS_OF[kind](diary, id), [diary, kind, id]);
 }

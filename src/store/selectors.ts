@@ -1,12 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { recipeChoices } from '../domain/choices';
+import { gearLabels, recipeChoices } from '../domain/choices';
 import { rankCombinations } from '../domain/combinations';
-import type { UnitsAndGear } from '../domain/comparison';
-import type { RecipeSetup } from '../domain/prefill';
-import type { Collection, Gear, Live, Recipe } from '../domain/records';
+import type { Collection, Gear, Live, RecipeWithGear } from '../domain/records';
+import type { UnitsAndGear } from '../domain/setup';
 import { talliesBy } from '../domain/statistics';
 import { GEAR_TYPES } from '../domain/vocabulary';
-import { gearIdsOf, liveIn, type Diary } from './diary';
+import { find, gearIdsOf, liveIn, type Diary } from './diary';
 import type { State } from './state';
 
 // Keeping only the last result lets earlier versions of a large diary be collected.
@@ -29,8 +28,18 @@ export const selectGear = select(
   LAST,
 );
 
+/** Gear under names that tell it apart, for showing and never for saving. */
+export const selectLabelledGear = select(
+  [selectGear],
+  (gear) => {
+    const labels = gearLabels(gear);
+    return gear.map((item) => ({ ...item, name: labels.get(item.id) ?? item.name }));
+  },
+  LAST,
+);
+
 export const selectUnitsAndGear = select(
-  [selectGear, (state) => state.units],
+  [selectLabelledGear, (state) => state.units],
   (gear, units): UnitsAndGear => {
     const byId = new Map<string, Gear>(gear.map((item) => [item.id, item]));
     return { units, gear: (id) => byId.get(id) };
@@ -38,9 +47,10 @@ export const selectUnitsAndGear = select(
   LAST,
 );
 
+export const selectIsWhole = (state: State) => state.runtime.stage === 'whole';
+
 /** Every cup, or null while older ones are still being read. All counts and averages start here. */
-export const selectAllCups = (state: State) =>
-  state.runtime.stage === 'whole' ? state.diary.timeline : null;
+export const selectAllCups = (state: State) => (selectIsWhole(state) ? state.diary.timeline : null);
 
 export const selectRecipeTallies = select(
   [selectAllCups],
@@ -50,15 +60,14 @@ export const selectRecipeTallies = select(
 
 export const selectCombinations = select(
   [selectAllCups, selectUnitsAndGear],
-  (cups, context) => cups && rankCombinations(cups, context),
+  (cups, unitsAndGear) => cups && rankCombinations(cups, unitsAndGear),
   LAST,
 );
 
-export const recipeSetupOf = (diary: Diary, recipe: Recipe): RecipeSetup => ({
-  ...recipe,
-  recipe,
-  gearIds: gearIdsOf(diary, 'recipeEquipment', recipe.id),
-});
+export function findRecipeWithGear(diary: Diary, id: string | null | undefined): RecipeWithGear | undefined {
+  const recipe = find(diary, 'recipes', id);
+  return recipe && { recipe, gearIds: gearIdsOf(diary, 'recipeEquipment', recipe.id) };
+}
 
 export const selectNeedsAttention = ({ sync, runtime }: State) =>
   sync.paused || sync.newerFormat || Object.keys(runtime.unreadable).length > 0;

@@ -4,15 +4,16 @@ import { Press } from './Press';
 import { Text } from './Text';
 import { color, radius, size, space } from './theme';
 
-type Props = { label: string; onPress: () => void; icon?: IconName; checked?: boolean };
+type Props = { label: string; onPress: () => void; icon?: IconName; checked?: boolean; hint?: string };
 
 /** An offer to tap or, with `checked`, one choice of several. Unlike Paper's, its text wraps. */
-export function Chip({ label, onPress, icon, checked }: Props) {
+export function Chip({ label, onPress, icon, checked, hint }: Props) {
   const shown = checked ? 'check' : icon;
   return (
     <Press
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
+      accessibilityHint={hint}
       onPress={onPress}
       style={[styles.chip, checked === false && styles.unchecked]}
     >
@@ -43,6 +44,18 @@ export function Tag({ label, kind = 'quiet' }: { label: string; kind?: TagKind }
   );
 }
 
+/** One small figure. A `marked` one differs in outline and weight as well as in colour. */
+export const FigureChip = ({ label, marked }: { label: string; marked: boolean }) => (
+  <Text
+    variant={marked ? 'small' : 'fine'}
+    tone={marked ? 'accent' : 'text'}
+    numberOfLines={1}
+    style={[styles.figure, marked && styles.marked]}
+  >
+    {label}
+  </Text>
+);
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -57,6 +70,17 @@ const styles = StyleSheet.create({
     backgroundColor: color.highlight,
   },
   unchecked: { backgroundColor: color.page },
+  figure: {
+    maxWidth: '100%',
+    paddingHorizontal: space.snug,
+    paddingVertical: space.hair,
+    borderRadius: radius.tag,
+    borderWidth: size.hairline,
+    borderColor: color.page,
+    backgroundColor: color.page,
+    overflow: 'hidden',
+  },
+  marked: { borderColor: color.accent, backgroundColor: color.highlight },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: space.md,

@@ -1,43 +1,32 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { Href } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard, View, type ScrollView } from 'react-native';
+import { useFormContext, type FieldValues } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import type { z } from 'zod';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { ProblemFields } from './Field';
 import { layout } from './layout';
-import { LeaveGuard } from './LeaveGuard';
-import { goBack } from './navigation';
 import { Controls, Page, Screen } from './Screen';
 import { Notice } from './states';
 import { BAR_TEXT, Text } from './Text';
 import { space } from './theme';
-import { reasonOf, toast } from './toast';
+import { reasonOf } from './toast';
 
-type Props<Draft, Values, Result> = {
+type Props<Draft, Values> = {
   title: string;
   schema: z.ZodType<Values, Draft>;
-  /** Called once, as the editor opens. */
-  draft: () => Draft;
-  save: (values: Values) => Promise<Result>;
-  /** Where to go when there is no screen to go back to. */
-  home: Href;
-  afterSave?: (result: Result) => void;
+  onSave: (values: Values) => Promise<void>;
+  onCancel: () => void;
   children: ReactNode;
 };
 
 const topWithin = (field: View, content: View) =>
   new Promise<number>((resolve) => field.measureLayout(content, (_, top) => resolve(top)));
 
-export function Editor<Draft extends FieldValues, Values, Result>(props: Props<Draft, Values, Result>) {
-  const { title, schema, draft, save, home, afterSave = () => goBack(home), children } = props;
-  const [defaultValues] = useState(() => draft() as DefaultValues<Draft>);
-  const options = { defaultValues, resolver: zodResolver(schema), shouldFocusError: false };
-  // Fields subscribe to the form's state themselves. Passing it down as well would redraw them all.
-  const [form] = useState({ ...useForm<Draft, unknown, Values>(options) });
-  const [saved, setSaved] = useState<{ result: Result }>();
+/** The frame of the surrounding form: Cancel, Save, and the way to the first field that stops a save. */
+export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Values>) {
+  const { title, schema, onSave, onCancel, children } = props;
+  const form = useFormContext<Draft, unknown, Values>();
   const [failure, setFailure] = useState<string>();
   const [refusals, setRefusals] = useState(0);
   const [problemFields] = useState(() => new Set<View>());
@@ -58,8 +47,7 @@ export function Editor<Draft extends FieldValues, Values, Result>(props: Props<D
 
   async function write(values: Values) {
     try {
-      setSaved({ result: await save(values) });
-      toast(t('saved'));
+      await onSave(values);
     } catch (error) {
       const message = t('editor.failed', { reason: reasonOf(error) });
       setFailure(message);
@@ -85,7 +73,7 @@ export function Editor<Draft extends FieldValues, Values, Result>(props: Props<D
 
   const header = (
     <>
-      <Button inBar kind="outline" label={t('action.cancel')} onPress={() => goBack(home)} />
+      <Button inBar kind="outline" label={t('action.cancel')} onPress={onCancel} />
       <Text variant="title" role="heading" center {...BAR_TEXT} style={layout.fill}>
         {title}
       </Text>
@@ -94,20 +82,19 @@ export function Editor<Draft extends FieldValues, Values, Result>(props: Props<D
   );
 
   return (
-    <FormProvider {...form}>
-      <Screen header={header}>
-        {failure && (
-          <Controls>
-            <Notice error text={failure} />
-          </Controls>
-        )}
-        <Page ref={page}>
-          <View ref={content} collapsable={false} style={layout.stack}>
-            <ProblemFields value={problemFields}>{children}</ProblemFields>
-          </View>
-        </Page>
-      </Screen>
-      <LeaveGuard leave={saved && (() => afterSave(saved.result))} />
-    </FormProvider>
+    <Screen header={header}>
+      {failure && (
+        <Controls>
+          <Notice error text={failure} />
+        </Controls>
+      )}
+      <Page ref={page}>
+        <View ref={content} collapsable={false} style={styles.cards}>
+          <ProblemFields value={problemFields}>{children}</ProblemFields>
+        </View>
+      </Page>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cards: { gap: space.sm } });

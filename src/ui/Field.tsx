@@ -64,7 +64,7 @@ export const fieldStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: size.field,
+    minHeight: size.target,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     borderWidth: size.border,
@@ -73,5 +73,12 @@ export const fieldStyles = StyleSheet.create({
   },
   focused: { borderColor: color.fill },
   invalid: { borderColor: color.error },
-  input: { ...type.input, flex: 1, minWidth: 0, minHeight: size.target, color: color.text },
+  input: {
+    ...type.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    marginVertical: -size.border,
+    color: color.text,
+  },
 });

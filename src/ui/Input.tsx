@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fieldStyles } from './Field';
 import { Text } from './Text';
-import { color, size, space } from './theme';
+import { color, growth, size, space, type } from './theme';
 
 const KINDS = {
   line: { returnKeyType: 'done', autoCorrect: false },
-  code: { returnKeyType: 'done', autoCorrect: false, autoCapitalize: 'none' },
+  code: { returnKeyType: 'done', autoCorrect: false, autoCapitalize: 'none', selectTextOnFocus: true },
   search: { returnKeyType: 'search', autoCorrect: false, clearButtonMode: 'while-editing' },
   notes: { multiline: true, scrollEnabled: false },
   // `returnKeyType` gives a number pad its Done bar.
@@ -20,14 +20,25 @@ export type InputProps = TextInputProps & {
   prefix?: string;
   unit?: string;
   invalid?: boolean;
+  /** Shares a row's width with its neighbours. */
+  inRow?: boolean;
+  /** Drawn as a large figure. */
+  large?: boolean;
 };
 
-export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, onBlur, ...rest }: InputProps) {
+export function Input(props: InputProps) {
+  const { label, kind = 'line', prefix, unit, invalid, inRow, large, onFocus, onBlur, ...rest } = props;
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const affix = (text?: string) =>
     text && (
-      <Text variant="caption" aria-hidden onPress={() => input.current?.focus()} style={styles.affix}>
+      <Text
+        variant={large ? 'largeInput' : 'caption'}
+        tone={large ? 'accent' : undefined}
+        aria-hidden
+        onPress={() => input.current?.focus()}
+        style={styles.affix}
+      >
         {text}
       </Text>
     );
@@ -35,7 +46,8 @@ export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, on
     <View
       style={[
         fieldStyles.box,
-        (unit ?? prefix) ? styles.narrow : null,
+        inRow && styles.inRow,
+        large && styles.largeBox,
         kind === 'search' && styles.onPage,
         focused && fieldStyles.focused,
         invalid && fieldStyles.invalid,
@@ -48,7 +60,8 @@ export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, on
         accessibilityHint={unit}
         placeholderTextColor={color.secondary}
         selectionColor={color.fill}
-        style={[fieldStyles.input, styles.bare, kind === 'notes' && styles.notes]}
+        style={[fieldStyles.input, styles.bare, kind === 'notes' && styles.notes, large && styles.large]}
+        maxFontSizeMultiplier={large ? growth.figure : undefined}
         onFocus={(event) => {
           setFocused(true);
           // On iOS `selectTextOnFocus` acts when code focuses the field, but not reliably when a finger does.
@@ -68,11 +81,16 @@ export function Input({ label, kind = 'line', prefix, unit, invalid, onFocus, on
   );
 }
 
+// An iPhone's field grows with its text unasked.
+const growsInBrowser = Platform.select({ web: { fieldSizing: 'content', flexBasis: 'auto' } as const });
+
 const styles = StyleSheet.create({
   // The box shows the focus.
   bare: { outlineWidth: 0, outlineStyle: 'solid' },
-  narrow: { paddingHorizontal: space.sm },
+  inRow: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, gap: space.hair },
+  largeBox: { gap: 0 },
+  large: { ...type.largeInput, color: color.accent },
   onPage: { backgroundColor: color.card },
   affix: { flexShrink: 0 },
-  notes: { minHeight: size.notes, paddingVertical: space.md },
+  notes: { ...growsInBrowser, minHeight: size.notes, paddingVertical: space.md },
 });

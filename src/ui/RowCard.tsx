@@ -11,19 +11,21 @@ type RowProps = {
   title: string;
   /** A line that matters more than the others. */
   note?: string;
-  lines: (string | null | undefined)[];
+  lines?: (string | null | undefined)[];
   trailing?: ReactNode;
   onPress: () => void;
 };
 
-export function RowBody({ icon, title, note, lines, trailing }: Omit<RowProps, 'onPress'>) {
+export const Tile = ({ icon }: { icon: IconName }) => (
+  <View style={styles.tile}>
+    <Icon name={icon} />
+  </View>
+);
+
+function RowBody({ icon, title, note, lines = [], trailing }: Omit<RowProps, 'onPress'>) {
   return (
     <>
-      {icon && (
-        <View style={styles.tile}>
-          <Icon name={icon} />
-        </View>
-      )}
+      {icon && <Tile icon={icon} />}
       <View style={layout.fill}>
         <Text variant="title" numberOfLines={2}>
           {title}
@@ -52,7 +54,20 @@ export function RowCard({ onPress, ...body }: RowProps) {
   );
 }
 
+/** A row inside a card that leads to another page, with a second `action` beside it if there is one. */
+export function LinkRow({ onPress, action, ...body }: RowProps & { action?: ReactNode }) {
+  return (
+    <View style={layout.row}>
+      <Press onPress={onPress} style={[layout.row, layout.fill, styles.link]}>
+        <RowBody {...body} trailing={!action && <Icon name="next" />} />
+      </Press>
+      {action}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { gap: space.md, marginBottom: space.sm },
+  link: { gap: space.md, paddingVertical: space.xs },
   tile: { padding: space.sm, borderRadius: radius.field, backgroundColor: color.highlight },
 });

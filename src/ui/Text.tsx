@@ -3,7 +3,7 @@ import { color, growth, type } from './theme';
 
 type Props = TextProps & { variant?: keyof typeof type; tone?: keyof typeof color; center?: boolean };
 
-const LARGE = ['hero', 'figure', 'heading'];
+const LARGE = ['hero', 'largeInput', 'figure', 'heading'];
 
 export function Text({ variant = 'body', tone, center, style, ...rest }: Props) {
   return (

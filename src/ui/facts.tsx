@@ -1,19 +1,16 @@
-import { View } from 'react-native';
-import { Column, layout } from './layout';
+import { StyleSheet, View } from 'react-native';
+import { layout } from './layout';
 import { Text } from './Text';
-import { size } from './theme';
 
 type Props = { label: string; value: string | null | undefined };
 
-/** A large light numeral over its caption. */
-export function Figure({ label, value, span }: Props & { span?: number }) {
+/** A large light numeral over its caption, as a share of a `Wrap`. One that needs more room takes it. */
+export function Figure({ label, value }: Props) {
   return (
-    <Column least={size.figure} span={span}>
-      <View accessible>
-        <Text variant="figure">{value}</Text>
-        <Text variant="small">{label}</Text>
-      </View>
-    </Column>
+    <View accessible style={styles.figure}>
+      <Text variant="figure">{value}</Text>
+      <Text variant="small">{label}</Text>
+    </View>
   );
 }
 
@@ -27,3 +24,5 @@ export function Fact({ label, value }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ figure: { minWidth: '31%', maxWidth: '100%' } });

@@ -1,45 +1,52 @@
-import { useController } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { DateField } from './DateField';
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 import type { DateFieldProps, SelectProps } from './pickerProps';
 import { Select } from './Select';
 
-// Controls bound by name to the surrounding editor's form.
+/** Controls bound by name to the surrounding editor's form. Only the names of `Draft` compile. */
+export function formFields<Draft extends FieldValues>() {
+  type TextName = FieldPathByValue<Draft, string>;
+  type Named<Props, Name = TextName> = Omit<Props, 'value' | 'onChange' | 'problem'> & { name: Name };
 
-type Named<Props> = Omit<Props, 'value' | 'onChange' | 'problem'> & { name: string };
+  function useField<Name extends FieldPath<Draft>>(name: Name) {
+    const { field, fieldState } = useController<Draft, Name>({ name });
+    const onChange: (value: FieldPathValue<Draft, Name>) => void = field.onChange;
+    return { value: field.value, onChange, problem: fieldState.error?.message };
+  }
 
-export function useFormField<T>(name: string) {
-  const { field, fieldState } = useController({ name });
-  return {
-    value: field.value as T,
-    onChange: field.onChange as (value: T) => void,
-    problem: fieldState.error?.message,
-  };
+  function FormInput({ name, ...input }: Named<InputProps>) {
+    const { value, onChange, problem } = useField(name);
+    return (
+      <Field label={input.label} problems={[problem]}>
+        <Input
+          {...input}
+          value={value}
+          onChangeText={onChange as (text: string) => void}
+          invalid={Boolean(problem)}
+        />
+      </Field>
+    );
+  }
+
+  function FormSelect<Name extends TextName>({
+    name,
+    ...select
+  }: Named<SelectProps<FieldPathValue<Draft, Name>>, Name>) {
+    return <Select {...select} {...useField(name)} />;
+  }
+
+  function FormDate({ name, ...date }: Named<DateFieldProps>) {
+    const { onChange, ...field } = useField(name);
+    return <DateField {...date} {...field} onChange={onChange as (text: string) => void} />;
+  }
+
+  return { useField, FormInput, FormSelect, FormDate };
 }
-
-export function FormInput({ name, ...input }: Named<InputProps>) {
-  const { value, onChange, problem } = useFormField<string>(name);
-  return (
-    <Field label={input.label} problems={[problem]}>
-      <Input {...input} value={value} onChangeText={onChange} invalid={Boolean(problem)} />
-    </Field>
-  );
-}
-
-export function FormSelect<T extends string>({
-  name,
-  onChosen,
-  ...select
-}: Named<SelectProps<T>> & { onChosen?: (value: T) => void }) {
-  const field = useFormField<T>(name);
-  const choose = (value: T) => {
-    onChosen?.(value);
-    field.onChange(value);
-  };
-  return <Select {...select} {...field} onChange={choose} />;
-}
-
-export const FormDate = ({ name, ...date }: Named<DateFieldProps>) => (
-  <DateField {...date} {...useFormField<string>(name)} />
-);

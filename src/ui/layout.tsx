@@ -3,9 +3,15 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import { SectionTitle } from './Text';
 import { color, radius, shadow, size, space } from './theme';
 
-export function Card({ title, children, style, ...rest }: ViewProps & { title?: string }) {
+export function Card({
+  title,
+  compact,
+  children,
+  style,
+  ...rest
+}: ViewProps & { title?: string; compact?: boolean }) {
   return (
-    <View style={[layout.card, style]} {...rest}>
+    <View style={[layout.card, compact && layout.compact, style]} {...rest}>
       {title && <SectionTitle>{title}</SectionTitle>}
       {children}
     </View>
@@ -36,6 +42,7 @@ export const layout = StyleSheet.create({
     gap: space.md,
     ...shadow.card,
   },
+  compact: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   column: { flexShrink: 1, minWidth: 0, gap: space.xs },

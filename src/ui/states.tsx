@@ -8,12 +8,13 @@ import { Page, Screen } from './Screen';
 import { Text } from './Text';
 import { color, radius, size, space } from './theme';
 
-type Props = { icon: IconName; title: string; body: string; children?: ReactNode };
+type Props = { icon: IconName; title: string; body: string; above?: ReactNode; children?: ReactNode };
 
 /** Fills a screen that has nothing to show, and says what to do next. */
-export function EmptyState({ icon, title, body, children }: Props) {
+export function EmptyState({ icon, title, body, above, children }: Props) {
   return (
     <Page>
+      {above}
       <View style={styles.empty}>
         <View style={styles.badge}>
           <Icon name={icon} side={size.largeIcon} tint={color.fill} />

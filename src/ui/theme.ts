@@ -15,18 +15,21 @@ export const color = {
   good: '#E7EDE1',
   error: '#A3342A',
   line: '#DDD2BF',
+  resting: '#B8AC99',
   scrim: 'rgba(60, 45, 30, 0.4)',
   clear: 'transparent',
 };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { hair: 2, xs: 4, snug: 6, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const radius = { field: 14, card: 22, pill: 999 };
+export const radius = { tag: 10, field: 14, card: 22, pill: 999 };
 
 export const size = {
   border: 1.5,
   target: 44,
-  field: 48,
+  hairline: 1,
+  floating: 56,
+  timeTrack: 40,
   notes: 96,
   icon: 20,
   smallIcon: 16,
@@ -38,9 +41,11 @@ export const size = {
   tabBar: 64,
   /** The narrowest a field may be before its row wraps, at the normal text size. */
   column: 76,
-  /** The least room for a figure with its caption. */
-  figure: 84,
   sliderLabel: 84,
+  /** The least room for a setting's label, and for its control. */
+  rowLabel: 88,
+  control: 160,
+  wideControl: 236,
   page: 560,
 };
 
@@ -53,14 +58,17 @@ export const font = { light: 'Nunito_300Light', regular: 'Nunito_400Regular', bo
 
 export const type = {
   hero: { fontFamily: font.light, fontSize: 52, letterSpacing: -1 },
+  largeInput: { fontFamily: font.light, fontSize: 36, letterSpacing: -1 },
   figure: { fontFamily: font.light, fontSize: 26, letterSpacing: -0.5 },
   heading: { fontFamily: font.bold, fontSize: 26 },
   title: { fontFamily: font.bold, fontSize: 17 },
   input: { fontFamily: font.regular, fontSize: 17 },
   body: { fontFamily: font.regular, fontSize: 16 },
+  strong: { fontFamily: font.bold, fontSize: 16 },
   label: { fontFamily: font.bold, fontSize: 14 },
   caption: { fontFamily: font.regular, fontSize: 14, color: color.secondary },
   small: { fontFamily: font.bold, fontSize: 12, color: color.secondary },
+  fine: { fontFamily: font.regular, fontSize: 12, color: color.secondary },
   caps: {
     fontFamily: font.bold,
     fontSize: 12,

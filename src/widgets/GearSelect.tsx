@@ -1,21 +1,33 @@
-import { comparedText, differences, type Setup } from '../domain/comparison';
+import { memo } from 'react';
+import { gearText } from '../domain/changeWording';
+import { differsInGear } from '../domain/differences';
+import type { Setup } from '../domain/setup';
+import { withGear } from '../domain/setupEdits';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectUnitsAndGear, selectGear } from '../store/selectors';
+import { selectLabelledGear, selectUnitsAndGear } from '../store/selectors';
 import { Chip } from '../ui/Chip';
-import { useFormField } from '../ui/formFields';
 import { Card, Wrap } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { RestoreChip } from './RestoreChip';
+import { useEditSetup, useSetup } from './setupForm';
 
 /** The gear of the surrounding editor's form. Given a recipe, a departure from it can be undone. */
 export function GearSelect({ recipe }: { recipe?: Setup }) {
-  const gear = useAppSelector(selectGear);
+  return <GearCard recipe={recipe} gearIds={useSetup().draft.gearIds} />;
+}
+
+type Props = { recipe?: Setup; gearIds: readonly string[] };
+
+// The form copies its arrays at every keystroke.
+const sameProps = (a: Props, b: Props) => a.recipe === b.recipe && a.gearIds.join() === b.gearIds.join();
+
+const GearCard = memo(function GearCard({ recipe, gearIds }: Props) {
+  const gear = useAppSelector(selectLabelledGear);
   const unitsAndGear = useAppSelector(selectUnitsAndGear);
-  const { value: gearIds, onChange } = useFormField<readonly string[]>('gearIds');
+  const edit = useEditSetup();
+  const choose = (ids: readonly string[]) => edit((draft) => withGear(draft, ids));
   const toggle = (id: string) =>
-    onChange(gearIds.includes(id) ? gearIds.filter((other) => other !== id) : [...gearIds, id].sort());
-  const departs = recipe && differences(recipe, { ...recipe, gearIds }, unitsAndGear).length > 0;
+    choose(gearIds.includes(id) ? gearIds.filter((other) => other !== id) : [...gearIds, id].sort());
   return (
     <Card title={t('field.equipment')}>
       {gear.length === 0 && <Text variant="caption">{t('parameters.noGear')}</Text>}
@@ -26,12 +38,15 @@ export function GearSelect({ recipe }: { recipe?: Setup }) {
           ))}
         </Wrap>
       )}
-      {departs && (
-        <RestoreChip
-          value={comparedText('equipment', recipe, unitsAndGear)}
-          onPress={() => onChange(recipe.gearIds)}
+      {recipe && differsInGear(recipe.gearIds, gearIds, unitsAndGear) && (
+        <Chip
+          icon="again"
+          label={t('parameters.fromRecipe', {
+            value: gearText(recipe.gearIds, unitsAndGear) || t('parameters.withoutGear'),
+          })}
+          onPress={() => choose(recipe.gearIds.filter(unitsAndGear.gear))}
         />
       )}
     </Card>
   );
-}
+}, sameProps);

@@ -1,134 +1,70 @@
-import { memo, useCallback, useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
-import { differences, type Setup } from '../domain/comparison';
-import {
-  isBlank,
-  keepOffer,
-  proportionOf,
-  readDraft,
-  showsHours,
-  valuesOf,
-  withField,
-  type InputName,
-  type ParameterDraft,
-} from '../domain/parameterDraft';
-import { METHODS, type Method } from '../domain/vocabulary';
-import { amountText, parameterText, ratioParts, ratioText, type ParameterField } from '../domain/wording';
+import { useCallback, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import type { Parameter } from '../domain/differences';
+import type { Setup } from '../domain/setup';
+import { isBlank, partOf, spellsTime } from '../domain/setupDraft';
+import { hintFor } from '../domain/setupHints';
+import { readSetup } from '../domain/setupReading';
+import { durationText, joined, ratioParts } from '../domain/wording';
 import { t } from '../i18n';
-import { useAppSelector } from '../store/hooks';
-import { selectUnitsAndGear } from '../store/selectors';
-import { Chip } from '../ui/Chip';
-import { Field } from '../ui/Field';
-import { useFormField } from '../ui/formFields';
-import { Card, Column, Wrap } from '../ui/layout';
-import { optionsOf } from '../ui/pickerProps';
-import { Select } from '../ui/Select';
-import { Text } from '../ui/Text';
-import { ParameterInput, type EditDraft } from './ParameterInput';
-import { RestoreChip } from './RestoreChip';
-import { RatioFigure } from './SetupCard';
+import { Card } from '../ui/layout';
+import { GrindRow, MethodRow, NumberRow, TimeRow, type Typed } from './parameterRows';
+import { useEditSetup, useSetup } from './setupForm';
 
-const METHOD_OPTIONS = optionsOf(METHODS, (method) => t(`method.${method}`));
-
-const MethodSelect = memo(function MethodSelect({ value, edit }: { value: Method; edit: EditDraft }) {
-  const choose = (method: Method) => edit((draft) => ({ ...draft, method }));
-  return <Select label={t('field.method')} value={value} options={METHOD_OPTIONS} onChange={choose} />;
-});
-
-const fieldOf = (name: InputName | 'ratio') =>
-  name === 'hours' || name === 'minutes' || name === 'seconds' ? 'time' : name;
-
-/** The parameters of the surrounding editor's form. Given a recipe, departures show its values. */
+/** The method and parameters of the surrounding editor's form. Given a recipe, departures show its values. */
 export function ParameterFields({ recipe }: { recipe?: Setup }) {
-  const { getValues } = useFormContext<{ parameters: ParameterDraft }>();
-  const { value: draft, onChange } = useFormField<ParameterDraft>('parameters');
-  const { isSubmitted } = useFormState({ name: 'parameters' });
-  const unitsAndGear = useAppSelector(selectUnitsAndGear);
-  const [typingIn, setTypingIn] = useState<InputName | 'ratio' | null>(null);
-  const edit = useCallback<EditDraft>(
-    (change) => onChange(change(getValues('parameters'))),
-    [onChange, getValues],
+  const { draft, reading } = useSetup();
+  const { amounts, fields, proportion } = reading;
+  const edit = useEditSetup();
+  const { isSubmitted } = useFormState({ name: 'setup' });
+  const [typingIn, setTypingIn] = useState<Typed | null>(null);
+
+  const takeHint = useCallback(
+    (field: Parameter) =>
+      edit((present) => hintFor(field, present, readSetup(present), recipe)?.take() ?? present),
+    [edit, recipe],
   );
 
-  const readings = readDraft(draft);
-  const proportion = proportionOf(draft);
-  const offer = keepOffer(draft);
-  const departures = recipe ? differences(recipe, { ...recipe, ...valuesOf(draft) }, unitsAndGear) : [];
-  const waterUnit = t(`unit.${draft.units.waterUnit}`);
-  const isEspresso = draft.method === 'espresso';
-  const text = { ...draft, ratio: draft.ratio ?? (proportion ? ratioParts(proportion) : '') };
-
   // Before Save, a field is judged only once it has been filled and left.
-  function problemIn(field: ParameterField | 'ratio') {
-    const isLeft = !typingIn || fieldOf(typingIn) !== field;
-    const isFilled = field === 'ratio' || !isBlank(field, draft);
-    return isSubmitted || (isLeft && isFilled) ? readings[field].problem : undefined;
+  function problemIn(field: Parameter) {
+    if (field === 'method') return undefined;
+    const isLeft = !typingIn || partOf(typingIn) !== field;
+    return isSubmitted || (isLeft && !isBlank(field, draft)) ? fields[field].problem : undefined;
   }
 
-  const restore = (field: ParameterField | 'method') =>
-    recipe &&
-    departures.some((departure) => departure.field === field) && (
-      <RestoreChip
-        value={parameterText(field, recipe, draft.units)}
-        onPress={() =>
-          onChange(field === 'method' ? { ...draft, method: recipe.method } : withField(draft, field, recipe))
-        }
-      />
-    );
+  const row = <Field extends Parameter>(field: Field) => ({
+    field,
+    hint: hintFor(field, draft, reading, recipe)?.text,
+    problem: problemIn(field),
+    onHint: takeHint,
+    onTyping: setTypingIn,
+  });
 
-  function column(name: InputName | 'ratio', unit?: string, caption?: string) {
-    const field = fieldOf(name);
-    return (
-      <Column>
-        <ParameterInput
-          {...{ name, unit, caption, edit }}
-          value={text[name]}
-          invalid={Boolean(problemIn(field))}
-          onTyping={setTypingIn}
-        />
-        {field !== 'ratio' && field !== 'time' && restore(field)}
-      </Column>
-    );
-  }
+  const timeSec = fields.time.value;
+  const isSpelled = timeSec === null || spellsTime(draft, timeSec);
+  const showsHours = draft.method === 'cold_brew' || draft.hours !== '' || typingIn === 'hours';
+  const asYield = draft.method === 'espresso' && { label: t('field.yield'), caption: t('parameters.yield') };
 
   return (
-    <Card>
-      <Field>
-        <MethodSelect value={draft.method} edit={edit} />
-        {restore('method')}
-      </Field>
-      <RatioFigure text={proportion ? ratioText(proportion) : t('parameters.noRatio')} />
-      <Field problems={[problemIn('dose'), problemIn('water'), problemIn('ratio')]}>
-        <Wrap>
-          {column('dose', t('unit.g'))}
-          {column('water', waterUnit, isEspresso ? t('field.yield') : undefined)}
-          {column('ratio')}
-        </Wrap>
-      </Field>
-      {offer && (
-        <Chip
-          label={t('parameters.keep', {
-            ratio: ratioText(offer.proportion),
-            water: amountText(offer.waterG, waterUnit),
-          })}
-          onPress={() => onChange({ ...draft, water: String(offer.waterG) })}
-        />
-      )}
-      {isEspresso && <Text variant="caption">{t('parameters.yield')}</Text>}
-      <Field problems={[problemIn('temperature'), problemIn('grind')]}>
-        <Wrap>
-          {column('temperature', t(`unit.${draft.units.tempUnit}`))}
-          {column('grind')}
-        </Wrap>
-      </Field>
-      <Field problems={[problemIn('time')]}>
-        <Wrap>
-          {(showsHours(draft) || typingIn === 'hours') && column('hours', t('unit.hours'))}
-          {column('minutes', t('unit.minutes'))}
-          {column('seconds', t('unit.seconds'))}
-        </Wrap>
-        {restore('time')}
-      </Field>
+    <Card compact>
+      <MethodRow {...row('method')} value={draft.method} />
+      <NumberRow {...row('ratio')} value={draft.ratio ?? (proportion ? ratioParts(proportion) : '')} />
+      <NumberRow {...row('dose')} value={amounts.dose} unit={t('unit.g')} />
+      <NumberRow
+        {...row('water')}
+        {...asYield}
+        value={amounts.water}
+        unit={t(`unit.${draft.units.waterUnit}`)}
+      />
+      <GrindRow {...row('grind')} value={draft.grind} />
+      <TimeRow
+        {...row('time')}
+        label={joined([t('field.time'), !isSpelled && durationText(timeSec)])}
+        hours={showsHours ? draft.hours : undefined}
+        minutes={draft.minutes}
+        seconds={draft.seconds}
+      />
+      <NumberRow {...row('temperature')} value={draft.temperature} unit={t(`unit.${draft.units.tempUnit}`)} />
     </Card>
   );
 }

@@ -1,52 +1,60 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Setup } from '../domain/comparison';
+import { gearOf, type Setup } from '../domain/setup';
 import { PARAMETER_FIELDS, parameterText, ratioText } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectGear } from '../store/selectors';
+import { selectUnitsAndGear } from '../store/selectors';
 import { Tag } from '../ui/Chip';
-import { Figure } from '../ui/facts';
+import { Fact, Figure } from '../ui/facts';
 import { Card, layout, Wrap } from '../ui/layout';
 import { SectionTitle, Text } from '../ui/Text';
 
-export function RatioFigure({ text }: { text: string }) {
-  return (
-    <View accessible testID="ratio-figure">
-      <SectionTitle role={undefined}>{t('field.ratio')}</SectionTitle>
-      <Text variant="hero" tone="accent" center>
-        {text}
-      </Text>
-    </View>
-  );
-}
+type Props = {
+  setup: Setup;
+  title?: string;
+  caption?: string;
+  corner?: ReactNode;
+  notes?: string | null;
+  children?: ReactNode;
+};
 
 /** The ratio, the five parameters and the gear of a recipe or a brew. */
-export function SetupCard({ setup }: { setup: Setup }) {
-  const units = useAppSelector((state) => state.units);
-  const gear = useAppSelector(selectGear).filter(({ id }) => setup.gearIds.includes(id));
+export function SetupCard({ setup, title = t('field.ratio'), caption, corner, notes, children }: Props) {
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
+  const gear = gearOf(setup.gearIds, unitsAndGear);
   return (
     <Card>
-      <RatioFigure text={ratioText(setup)} />
+      <View>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <SectionTitle>{title}</SectionTitle>
+            {caption && <Text variant="caption">{caption}</Text>}
+          </View>
+          {corner}
+        </View>
+        <Text variant="hero" tone="accent" center>
+          {ratioText(setup)}
+        </Text>
+      </View>
       <Wrap>
         {PARAMETER_FIELDS.map((field) => (
           <Figure
             key={field}
-            span={field === 'grind' ? 2 : 1}
             label={t(field === 'water' && setup.method === 'espresso' ? 'field.yield' : `field.${field}`)}
-            value={parameterText(field, setup, units)}
+            value={parameterText(field, setup, unitsAndGear.units)}
           />
         ))}
       </Wrap>
       {gear.length > 0 && (
-        <View style={layout.tight}>
-          <Text variant="small">{t('field.equipment')}</Text>
-          <Wrap>
-            {gear.map(({ id, name }) => (
-              <Tag key={id} label={name} />
-            ))}
-          </Wrap>
-        </View>
+        <Wrap aria-label={t('field.equipment')} role="group">
+          {gear.map(({ id, name }) => (
+            <Tag key={id} label={name} />
+          ))}
+        </Wrap>
       )}
+      <Fact label={t('field.notes')} value={notes} />
+      {children}
     </Card>
   );
 }

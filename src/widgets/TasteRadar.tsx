@@ -9,21 +9,43 @@ import { Text } from '../ui/Text';
 import { size } from '../ui/theme';
 
 const nameOf = (attribute: Attribute) => t(`attribute.${attribute}`);
-const meansOf = (tally: Tally) => (tally.count ? ATTRIBUTES.map((axis) => meanOf(tally, axis)) : null);
+const meansOf = (tally: Tally) => (tally.tasted ? ATTRIBUTES.map((axis) => meanOf(tally, axis)) : null);
 const inWords = (figureOf: (attribute: Attribute) => string) =>
   ATTRIBUTES.map((axis) => `${nameOf(axis)} ${figureOf(axis)}`).join(', ');
 
-/** One profile, with its figures on the axes. A single cup shows its whole scores. */
+/** How many cups a radar rests on. */
+const basisOf = ({ count, tasted }: Tally) =>
+  tasted === count ? t('cups', { count }) : t('taste.basisOf', { tasted, cups: t('cups', { count }) });
+
+const HowToFill = () => (
+  <Text variant="caption" center>
+    {t('taste.howToFill')}
+  </Text>
+);
+
+/** One profile, with its figures on the axes; with no tasted cup, the empty frame. A single cup shows its whole scores. */
 export function TasteRadar({ tally, oneCup }: { tally: Tally; oneCup?: boolean }) {
   const figureOf = (axis: Attribute) => (oneCup ? String(tally[axis]) : meanText(tally, axis));
+  const isEmpty = tally.tasted === 0;
   return (
-    <Radar
-      small={oneCup}
-      max={RANGE.score.max}
-      axes={ATTRIBUTES.map((axis) => ({ name: nameOf(axis), figure: figureOf(axis) }))}
-      series={[meansOf(tally)]}
-      description={t('taste.chart', { values: inWords(figureOf) })}
-    />
+    <>
+      <Radar
+        small={oneCup}
+        max={RANGE.score.max}
+        axes={ATTRIBUTES.map((axis) => ({
+          name: nameOf(axis),
+          figure: isEmpty ? undefined : figureOf(axis),
+        }))}
+        series={[meansOf(tally)]}
+        description={t('taste.chart', { values: isEmpty ? t('taste.noScores') : inWords(figureOf) })}
+      />
+      {!oneCup && (
+        <Text variant="caption" center>
+          {basisOf(tally)}
+        </Text>
+      )}
+      {isEmpty && <HowToFill />}
+    </>
   );
 }
 
@@ -31,32 +53,30 @@ type Profile = { name: string; tally: Tally };
 
 /** Several profiles overlaid, with a legend and a table of their averages. */
 export function TasteOverlay({ profiles }: { profiles: Profile[] }) {
-  const drawn = profiles.filter(({ tally }) => tally.count > 0);
+  const drawn = profiles.filter(({ tally }) => tally.tasted > 0);
   const values = drawn.map(({ name, tally }) =>
     t('labelled', { label: name, value: inWords((axis) => meanText(tally, axis)) }),
   );
   return (
     <>
-      {drawn.length > 0 && (
-        <Radar
-          max={RANGE.score.max}
-          axes={ATTRIBUTES.map((axis) => ({ name: nameOf(axis) }))}
-          series={profiles.map(({ tally }) => meansOf(tally))}
-          description={t('taste.chart', { values: values.join('. ') })}
-        />
-      )}
+      <Radar
+        max={RANGE.score.max}
+        axes={ATTRIBUTES.map((axis) => ({ name: nameOf(axis) }))}
+        series={profiles.map(({ tally }) => meansOf(tally))}
+        description={t('taste.chart', { values: values.join('. ') || t('taste.noScores') })}
+      />
       {profiles.map(({ name, tally }, index) => (
         <View key={index} style={layout.row}>
-          {tally.count > 0 && <Swatch index={index} />}
+          <Swatch index={index} />
           <Text variant="label" style={layout.fill}>
             {name}
           </Text>
           <Text variant="caption" style={layout.rigid}>
-            {tally.count > 0 ? t('cups', { count: tally.count }) : t('taste.noCups')}
+            {tally.count > 0 ? basisOf(tally) : t('taste.noCups')}
           </Text>
         </View>
       ))}
-      {drawn.length > 0 && <AverageTable profiles={profiles} />}
+      {drawn.length > 0 ? <AverageTable profiles={profiles} /> : <HowToFill />}
     </>
   );
 }

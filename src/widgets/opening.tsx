@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAppSelector } from '../store/hooks';
+import { selectIsWhole } from '../store/selectors';
 import { LoadingScreen, MissingScreen } from '../ui/states';
 
 export const useParams = <Name extends string = 'id'>() =>
@@ -13,8 +14,14 @@ export function useAsOpened<T>(record: T | undefined): T | undefined {
   return first ?? record;
 }
 
+/** Whether an editor can open: it has `found` what it starts from, or every cup has been read and it never will. */
+export function useCanOpen(found: boolean) {
+  const isWhole = useAppSelector(selectIsWhole);
+  return useAsOpened(found || isWhole || undefined) ?? false;
+}
+
 /** Stands in for the screen of a record that is not there, or not read yet. */
 export function Absent() {
-  const whole = useAppSelector((state) => state.runtime.stage === 'whole');
+  const whole = useAppSelector(selectIsWhole);
   return whole ? <MissingScreen /> : <LoadingScreen />;
 }

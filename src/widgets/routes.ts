@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { Opening } from '../store/drafts';
 
 const FOLDER = { brews: 'brew', beans: 'bean', recipes: 'recipe', equipment: 'equipment' } as const;
 
@@ -8,15 +9,27 @@ export type Kind = keyof typeof FOLDER;
 /** The tab that lists each kind. */
 export const HOME = { brews: '/', beans: '/beans', recipes: '/recipes', equipment: '/gear' } as const;
 
-export const pageOf = (kind: Kind, id: string) => ({ pathname: `/${FOLDER[kind]}/[id]`, params: { id } });
+const pageOf = (kind: Kind, id: string) => ({ pathname: `/${FOLDER[kind]}/[id]`, params: { id } });
 
 export const openRecord = (kind: Kind, id: string) => router.navigate(pageOf(kind, id));
 
-export const editRecord = (kind: Kind, id: string) =>
-  router.navigate({ pathname: `/${FOLDER[kind]}/[id]/edit`, params: { id } });
+/** Opens a record in place of the present screen. */
+export const showInstead = (kind: Kind, id: string) => router.replace(pageOf(kind, id));
 
-export const addRecord = (kind: Kind, params: Record<string, string> = {}) =>
+/** Closes every screen above a kind's tab. */
+export const showHome = (kind: Kind) => router.dismissTo(HOME[kind]);
+
+export const editRecord = (kind: Kind, id: string, params: Opening['params'] = {}) =>
+  router.navigate({ pathname: `/${FOLDER[kind]}/[id]/edit`, params: { ...params, id } });
+
+export const addRecord = (kind: Kind, params: Opening['params'] = {}) =>
   router.navigate({ pathname: `/${FOLDER[kind]}/new`, params });
+
+/** Opens an editor the way that its draft's was opened. */
+export const resume = ({ kind, params }: Opening) =>
+  params.id ? editRecord(kind, params.id) : addRecord(kind, params);
+
+export const addTasteScores = (brewId: string) => editRecord('brews', brewId, { first: 'taste' });
 
 export const brewAgain = (brewId: string) => addRecord('brews', { again: brewId });
 

@@ -56,6 +56,13 @@ export async function fill(values) {
   }
 }
 
+/** Shows a field each text in turn, as keys would, and leaves it focused. */
+export async function type(label, texts) {
+  fireEvent(field(label), 'focus');
+  for (const text of texts) fireEvent.changeText(field(label), text);
+  await wait(0);
+}
+
 const wheel = () => screen.getByTestId('wheel');
 
 export async function optionsOf(label) {

@@ -1,8 +1,12 @@
 import * as fc from 'fast-check';
 import { RANGE } from '../limits';
-import { ratioOf, waterAt, waterKeeping } from '../ratio';
+import { doseFor, ratioOf, waterFor } from '../ratio';
+import { draftOf } from '../setupDraft';
+import { withOffer, withTyped } from '../setupEdits';
+import { keepOffer, readSetup } from '../setupReading';
 import { emptyTally, meanText } from '../statistics';
-import { readGrams, readRatio, readTemperature, readTime, readWater } from '../typedValues';
+import { readTime } from '../typedTime';
+import { readGrams, readRatio, readTemperature, readWater } from '../typedValues';
 import { shownTemperature } from '../units';
 import { durationText, ratioText } from '../wording';
 
@@ -32,11 +36,11 @@ test.each([
   ['1,000', /ambiguous: 1,000 could be thousands or decimals/],
   ['1.000', /ambiguous/],
   ['1.2.3', /more than one decimal separator/],
-  ['15abc', /remove “abc”/],
-  ['1e2', /remove “e2”/],
-  ['1 5', /remove “5”/],
-  ['18²', /remove “²”/],
-  ['2 oz', /remove “oz”/],
+  ['15abc', /“abc” is not a unit/],
+  ['1e2', /“e2” is not a unit/],
+  ['1 5', /“5” is not a unit/],
+  ['18²', /“²” is not a unit/],
+  ['15-18', /one value, not a range/],
   ['-5', /can't be negative/],
   ['−5', /can't be negative/],
   ['18.2555', /at most two decimals/],
@@ -47,6 +51,19 @@ test.each([
 ])('dose %# is refused with its cause', (text, cause) =>
   expect(dose(text)).toEqual({ value: null, problem: expect.stringMatching(cause) }),
 );
+
+test('a weight in ounces or pounds is converted, and water in ounces is not guessed at', () => {
+  const weights = ['12 oz', '1 lb', '12oz.', '0,5 lb'].map(
+    (text) => readGrams('Weight', text, RANGE.weightG).value,
+  );
+  expect(weights).toEqual([340, 454, 340, 227]);
+  expect(readWater('12 oz', 'g').problem).toBe("Water can't be read: “oz” is not a unit that it takes");
+});
+
+test('no message advises dropping a separator or a unit', () => {
+  const typed = ['16.667', '1,000', '12 cups', '2 tbsp', '1.2.3', '18.2555'];
+  for (const text of typed) expect(dose(text).problem).not.toMatch(/type|remove|16667|1000/i);
+});
 
 test('water takes either unit, and spaced thousands', () => {
   expect(
@@ -59,7 +76,7 @@ test('a temperature is none when blank, and a typed unit outranks the chosen one
   expect(['0', '93°', '92,55', '200 °F', '９３℃'].map((text) => readTemperature(text, 'C').value)).toEqual([
     0, 93, 92.6, 93.3, 93,
   ]);
-  expect(readTemperature('93c', 'F').value).toBe(93);
+  expect([readTemperature('93c', 'F').value, readTemperature('93C°', 'C').value]).toEqual([93, 93]);
 });
 
 test('every whole °F comes back as typed', () => {
@@ -73,12 +90,27 @@ test.each([
   [{ seconds: '210' }, '3:30'],
   [{ minutes: '3:30' }, '3:30'],
   [{ minutes: '3 min', seconds: '5s' }, '3:05'],
+  [{ seconds: '27.3' }, '0:27'],
+  [{ seconds: '27,5' }, '0:28'],
+  [{ seconds: '2:30' }, '2:30'],
+  [{ minutes: '0', seconds: '2:30' }, '2:30'],
+  [{ minutes: '2:30 min' }, '2:30'],
+  [{ minutes: '~2:30', seconds: '0' }, '2:30'],
+  [{ hours: '12:30' }, '12 h 30 min'],
   [{ hours: '12' }, '12 h'],
   [{ minutes: '90', seconds: '1' }, '1 h 30 min 1 s'],
-])('time %j is %s', (typed, text) => expect(durationText(time(typed).value)).toBe(text));
+])('time %j is %s', (typed, text) =>
+  expect(durationText(time(typed).value)).toBe(text.replaceAll(' ', '\u00a0')),
+);
 
 test('3.30 minutes is not guessed at', () => {
-  expect(time({ minutes: '3.30' }).problem).toBe('Minutes must be a whole number');
+  expect(time({ minutes: '3.30' }).problem).toMatch(/^Minutes can't have decimals/);
+});
+
+test('a range, or a time given twice, is not guessed at', () => {
+  expect(time({ minutes: '3:00–3:30' }).problem).toBe('Minutes takes one value, not a range');
+  expect(readTemperature('90–92', 'C').problem).toBe('Temperature takes one value, not a range');
+  expect(time({ minutes: '2:30', seconds: '15' }).problem).toMatch(/^Time is given twice/);
 });
 
 test('a ratio is read with or without its one', () => {
@@ -101,10 +133,11 @@ test('halves round up, in ratios and averages', () => {
 test.each([
   [15, 250, 18, 300],
   [15, 250, 12, 200],
+  [15, 250, 17, 283.3],
   [30, 500, 20, 333],
   [18, 41, 19, 43.3],
 ])('%d / %d kept at %d g is %d', (doseG, waterG, next, kept) =>
-  expect(waterKeeping({ doseG, waterG }, next)).toBe(kept),
+  expect(waterFor({ doseG, waterG }, next)).toBe(kept),
 );
 
 const halfUp = (dividend, divisor) =>
@@ -126,20 +159,48 @@ test('the ratio agrees with exact arithmetic', () => {
   );
 });
 
-test('kept water agrees with exact arithmetic', () => {
+const UNITS = { tempUnit: 'C', waterUnit: 'g' };
+const grams = (range) => hundredths(range).map((amount) => amount / 100);
+
+test('an offer always shows the ratio that it names, and can be saved', () => {
+  const change = fc.oneof(
+    fc.tuple(fc.constant('dose'), grams(RANGE.doseG)),
+    fc.tuple(fc.constant('water'), grams(RANGE.waterG)),
+  );
+  let offered = 0;
   fc.assert(
-    fc.property(hundredths(RANGE.doseG), hundredths(RANGE.waterG), hundredths(RANGE.doseG), (d, w, next) => {
-      const exact = next * w >= 10_000 * d ? halfUp(next * w, 100 * d) : halfUp(next * w, 10 * d) / 10;
-      expect(waterKeeping({ doseG: d / 100, waterG: w / 100 }, next / 100)).toBe(exact);
+    fc.property(grams(RANGE.doseG), grams(RANGE.waterG), change, (doseG, waterG, [input, amount]) => {
+      const setup = { method: 'v60', doseG, waterG, timeSec: 180, tempC: null, grind: null, gearIds: [] };
+      const draft = withTyped(draftOf(setup, UNITS), input, String(amount));
+      const offer = keepOffer(draft, readSetup(draft).proportion);
+      if (!offer) return;
+      offered++;
+      const taken = readSetup(withOffer(draft, offer));
+      expect(ratioText(offer.proportion)).toBe(ratioText(setup));
+      expect(ratioText(taken.setup)).toBe(ratioText(setup));
+      expect(taken.amounts).toEqual({ [input]: String(amount), [offer.input]: String(offer.grams) });
+    }),
+    SEEDED,
+  );
+  expect(offered).toBeGreaterThan(SEEDED.numRuns / 3);
+});
+
+test('water is never further than a gram from the exact amount', () => {
+  fc.assert(
+    fc.property(grams(RANGE.doseG), grams(RANGE.waterG), grams(RANGE.doseG), (doseG, waterG, next) => {
+      expect(Math.abs(waterFor({ doseG, waterG }, next) - (next * waterG) / doseG)).toBeLessThan(0.501);
     }),
     SEEDED,
   );
 });
 
-test('the ratio that was typed is the ratio that is shown', () => {
+test('the ratio that was typed is the ratio that is shown, from either side', () => {
   fc.assert(
-    fc.property(hundredths({ min: 2, max: 100 }), fc.integer({ min: 10, max: 300 }), (d, tenths) => {
-      expect(ratioOf({ doseG: d / 100, waterG: waterAt(tenths / 10, d / 100) })).toBe(tenths / 10);
+    fc.property(grams({ min: 4, max: 100 }), fc.integer({ min: 10, max: 300 }), (doseG, tenths) => {
+      const typed = { doseG: 1, waterG: tenths / 10 };
+      const waterG = waterFor(typed, doseG);
+      expect(ratioOf({ doseG, waterG })).toBe(tenths / 10);
+      expect(ratioOf({ doseG: doseFor(typed, waterG), waterG })).toBe(tenths / 10);
     }),
     SEEDED,
   );

@@ -1,0 +1,80 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { momentText } from '../domain/dates';
+import { joined } from '../domain/wording';
+import { t } from '../i18n';
+import { changeDrafts } from '../store/draftCommands';
+import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
+import { selectBeanLabels } from '../store/labels';
+import type { State } from '../store/state';
+import { Button, RoundButton } from '../ui/Button';
+import { Confirm } from '../ui/Confirm';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { color, radius, space } from '../ui/theme';
+import { reportFailure } from '../ui/toast';
+import { resume } from '../widgets/routes';
+
+/** Cups kept for later, and whatever else an editor held when the app was closed. */
+export function WaitingDrafts() {
+  const keys = useAppSelector((state) => Object.keys(state.drafts).reverse(), shallowEqual);
+  return keys.map((key) => <DraftRow key={key} draftKey={key} />);
+}
+
+function wordingOf(state: State, key: string) {
+  const draft = state.drafts[key];
+  if (!draft) return null;
+  const { kind, params, values } = draft;
+  const text = (name: string) => (typeof values[name] === 'string' ? values[name] : '');
+  const edited = Boolean(params.id);
+  const name = kind === 'brews' ? selectBeanLabels(state).get(text('beanId')) : text('name').trim();
+  const isWaitingCup = kind === 'brews' && !edited && !Number.isNaN(Date.parse(text('brewedAt')));
+  return {
+    title: joined([t(params.kept ? 'editor.kept' : `draft.${edited ? 'edit' : 'new'}.${kind}`), name]),
+    moment: momentText(isWaitingCup ? text('brewedAt') : draft.changedAt),
+  };
+}
+
+const DraftRow = memo(function DraftRow({ draftKey }: { draftKey: string }) {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const wording = useAppSelector((state) => wordingOf(state, draftKey), shallowEqual);
+  const [asking, setAsking] = useState(false);
+  if (!wording) return null;
+  return (
+    <View testID="draft-row" style={[layout.row, styles.row]}>
+      <View accessible style={layout.fill}>
+        <Text variant="label" numberOfLines={3}>
+          {wording.title}
+        </Text>
+        <Text variant="fine">{wording.moment}</Text>
+      </View>
+      <Button inBar label={t('draft.resume')} onPress={() => resume(store.getState().drafts[draftKey]!)} />
+      <RoundButton kind="plain" icon="close" label={t('draft.discard')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Confirm
+          title={t('editor.leaveTitle')}
+          body={wording.title}
+          confirm={t('editor.discard')}
+          onCancel={() => setAsking(false)}
+          onConfirm={() => {
+            setAsking(false);
+            void reportFailure(dispatch(changeDrafts({ [draftKey]: null })));
+          }}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    alignSelf: 'stretch',
+    marginBottom: space.sm,
+    padding: space.md,
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: color.highlight,
+  },
+});

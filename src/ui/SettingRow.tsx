@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Field } from './Field';
+import { Press } from './Press';
+import { Text } from './Text';
+import { color, radius, size, space } from './theme';
+
+type Props = {
+  label: string;
+  /** A value or an action that is one tap away. */
+  hint?: string;
+  onHint?: () => void;
+  /** Stands where a hint would. */
+  caption?: string;
+  problem?: string;
+  /** The narrowest that the control may be. With less room, or large text, it goes under the label. */
+  least?: number;
+  children: ReactNode;
+};
+
+/** A label and its control on one line. A hint goes under the label and takes no room of its own, so nothing moves. */
+export function SettingRow({ label, hint, onHint, caption, problem, least = size.control, children }: Props) {
+  const { fontScale } = useWindowDimensions();
+  const side = [styles.side, { flexBasis: size.rowLabel * fontScale }];
+  const name = (
+    <Text variant="label" aria-hidden>
+      {label}
+    </Text>
+  );
+  return (
+    <Field problems={[problem]}>
+      <View style={styles.row}>
+        {hint ? (
+          <Press aria-label={hint} accessibilityHint={label} onPress={onHint} style={side}>
+            {name}
+            <View style={styles.hint}>
+              <Text variant="small" tone="accent" numberOfLines={2}>
+                {hint}
+              </Text>
+            </View>
+          </Press>
+        ) : (
+          <View style={side}>
+            {name}
+            {caption && <Text variant="fine">{caption}</Text>}
+          </View>
+        )}
+        <View style={[styles.control, { flexBasis: least * fontScale }]}>{children}</View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  side: {
+    flexGrow: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+  },
+  control: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  hint: {
+    maxWidth: '100%',
+    paddingHorizontal: space.snug,
+    paddingVertical: space.hair,
+    borderRadius: radius.tag,
+    backgroundColor: color.highlight,
+  },
+});

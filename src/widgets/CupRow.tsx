@@ -1,0 +1,101 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { previousCup } from '../domain/bag';
+import { departureSummary } from '../domain/changeWording';
+import { momentText } from '../domain/dates';
+import { differsIn } from '../domain/differences';
+import type { Brew, Cup, RecipeWithGear } from '../domain/records';
+import { figuresOf, joined } from '../domain/wording';
+import { t } from '../i18n';
+import { cupsOfBean } from '../store/diary';
+import { useAppSelector } from '../store/hooks';
+import { selectBeanLabels, selectRecipeLabels } from '../store/labels';
+import { selectUnitsAndGear } from '../store/selectors';
+import { FigureChip } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { section } from '../ui/List';
+import { Press } from '../ui/Press';
+import { Tile } from '../ui/RowCard';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { METHOD_ICONS } from './methodIcons';
+import { openRecord } from './routes';
+import { ScoreTag } from './ScoreTag';
+
+export const useBeanLabel = ({ beanId }: Brew) =>
+  useAppSelector((state) => selectBeanLabels(state).get(beanId)) ?? t('brew.unknownBean');
+
+/** The page that a row is on. A row does not repeat what its page says. */
+type Place = { on: 'timeline' | 'bean' | 'gear' } | { on: 'recipe'; recipe: RecipeWithGear };
+
+type Props = Place & { cup: Cup; footer?: ReactNode };
+
+/** Figures that changed since the previous cup of the bean by the same method stand out. */
+export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
+  const { brew } = cup;
+  const unitsAndGear = useAppSelector(selectUnitsAndGear);
+  const { units } = unitsAndGear;
+  const beanLabel = useBeanLabel(brew);
+  const recipeLabel = useAppSelector((state) => selectRecipeLabels(state).get(brew.recipeId ?? ''));
+  const previous = useAppSelector(({ diary }) => previousCup(cupsOfBean(diary, brew.beanId), brew));
+
+  const moment = momentText(brew.brewedAt);
+  const title = place.on === 'bean' ? moment : beanLabel;
+  const howMade = joined([place.on !== 'recipe' && recipeLabel, t(`method.${brew.method}`)]);
+  const line = joined([howMade, (place.on === 'recipe' || place.on === 'gear') && moment]);
+  const departure = place.on === 'recipe' ? departureSummary(cup, place.recipe, unitsAndGear) : null;
+  const figures = figuresOf(brew, units).map(({ fields, text }) => ({
+    text,
+    changed: previous !== undefined && fields.some((field) => differsIn(field, previous.brew, brew, units)),
+  }));
+  const spoken = figures.map(({ text, changed }) => (changed ? t('change.changed', { value: text }) : text));
+
+  return (
+    <View testID="brew-row" style={[layout.card, styles.card]}>
+      <Press
+        aria-label={joined([title, line, departure, t('taste.stars', { score: brew.overall }), ...spoken])}
+        accessibilityHint={place.on === 'timeline' ? moment : undefined}
+        onPress={() => openRecord('brews', brew.id)}
+        style={styles.body}
+      >
+        <View style={layout.row}>
+          <Tile icon={METHOD_ICONS[brew.method]} />
+          <View style={layout.fill}>
+            <Text variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {line}
+            </Text>
+          </View>
+          <ScoreTag score={brew.overall} />
+        </View>
+        <View style={styles.figures}>
+          {figures.map(({ text, changed }, index) => (
+            <FigureChip key={index} label={text} marked={changed} />
+          ))}
+        </View>
+        {departure && (
+          <Text variant="small" tone="accent">
+            {departure}
+          </Text>
+        )}
+      </Press>
+      {footer}
+    </View>
+  );
+});
+
+/** The brews under a detail page. */
+export const cupSection = (cups: readonly Cup[] | null, place: Place) =>
+  section('cup', cups ?? [], {
+    title: t('tab.index'),
+    key: (cup) => cup.brew.id,
+    render: (cup) => <CupRow cup={cup} {...place} />,
+  });
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, marginBottom: space.sm },
+  body: { gap: space.snug, padding: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});
