@@ -40,18 +40,26 @@ export function appOn(page) {
   };
 }
 
-/** Every test also fails on an uncaught error, or on a request for anything but the app's own files. */
 export const test = base.extend({
-  app: async ({ page, baseURL }, run) => {
-    const faults = [];
-    page.on('pageerror', (error) => faults.push(error.message));
-    page.on('request', (request) => {
-      const isOwnFile = request.url().startsWith(baseURL) && request.method() === 'GET';
-      if (!isOwnFile && !/^(data|blob):/.test(request.url())) faults.push(request.url());
-    });
-    await run(appOn(page));
-    expect(faults).toEqual([]);
-  },
+  /** Fails a test on an uncaught error, or a request for anything but the app's own files, on any page. */
+  guard: [
+    async ({ browser, baseURL }, run) => {
+      const faults = [];
+      function watch(context) {
+        context.on('weberror', (fault) => faults.push(fault.error().message));
+        context.on('request', (request) => {
+          const isOwnFile = request.url().startsWith(`${baseURL}/`) && request.method() === 'GET';
+          if (!isOwnFile && !/^(data|blob):/.test(request.url())) faults.push(request.url());
+        });
+      }
+      browser.on('context', watch);
+      await run(faults);
+      browser.off('context', watch);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+  app: ({ page }, run) => run(appOn(page)),
 });
 
 export { expect };

@@ -1,9 +1,9 @@
-// Checks what `npm run build:ios`, `npm run build:web` and `expo prebuild -p ios` wrote.
+// Checks the Xcode project that `expo prebuild` writes, and what `npm run build:ios` and `build:web` wrote.
 const assert = require('node:assert/strict');
-const { readdirSync, readFileSync } = require('node:fs');
+const { existsSync, readdirSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
 const plist = require('@expo/plist').default;
-const { getConfig } = require('expo/config');
+const { prebuild } = require('./prebuild');
 
 function read(folder, ending) {
   const files = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith(ending));
@@ -11,19 +11,56 @@ function read(folder, ending) {
   return files.map((file) => readFileSync(join(folder, file), 'utf8')).join('');
 }
 
-const container = `iCloud.${getConfig('.').exp.ios.bundleIdentifier}`;
-assert.deepEqual(
-  { ...plist.parse(read('ios', '.entitlements')) },
-  {
-    'com.apple.developer.icloud-container-identifiers': [container],
-    'com.apple.developer.ubiquity-container-identifiers': [container],
-    'com.apple.developer.icloud-services': ['CloudDocuments'],
-    'com.apple.developer.icloud-container-environment': 'Production',
-  },
-);
+const BUNDLE_ID = 'com.example.releasecheck';
+const ready = { dotEnv: `IOS_BUNDLE_ID=${BUNDLE_ID}`, libraryVersion: '3.1.1' };
+
+function checkEntitlements(ios) {
+  assert.deepEqual(
+    { ...plist.parse(read(ios, '.entitlements')) },
+    {
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${BUNDLE_ID}`],
+      'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${BUNDLE_ID}`],
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.icloud-container-environment': 'Production',
+    },
+  );
+}
+
+function checkSceneLifeCycle(ios) {
+  const scenes = plist.parse(read(ios, 'Info.plist')).UIApplicationSceneManifest?.UISceneConfigurations;
+  const [scene] = scenes?.UIWindowSceneSessionRoleApplication ?? [];
+  assert.equal(scene?.UISceneDelegateClassName, 'EXExpoAppSceneDelegate', 'Info.plist names no scene');
+  assert.match(read(ios, 'AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+}
+
+function checkLaunchScreen(ios) {
+  const storyboard = read(ios, '.storyboard');
+  const [, image] = storyboard.match(/<imageView [^>]*image="(\w+)"/);
+  assert.ok(read(ios, `${image}.imageset/Contents.json`).includes('.png'), 'The launch image is missing');
+  const [, ground] = storyboard.match(/<color key="backgroundColor" name="(\w+)"/) ?? [];
+  const { red, green, blue } = JSON.parse(read(ios, `${ground}.colorset/Contents.json`)).colors[0].color
+    .components;
+  const hex = Buffer.from([red, green, blue].map((part) => Math.round(part * 255))).toString('hex');
+  assert.match(read('src/ui', 'theme.ts'), new RegExp(`page: '#${hex}'`, 'i'));
+}
+
+prebuild(ready, ({ status, stderr, ios }) => {
+  assert.equal(status, 0, stderr);
+  for (const check of [checkEntitlements, checkSceneLifeCycle, checkLaunchScreen]) check(ios);
+});
+
+for (const [fault, command] of [
+  [{ dotEnv: '' }, /echo IOS_BUNDLE_ID=\S+ >> \.env/],
+  [{ libraryVersion: '3.1.0' }, /npm install --save-exact react-native-cloud-storage@3\.3\.0/],
+]) {
+  prebuild({ ...ready, ...fault }, ({ status, stderr, ios }) => {
+    assert.ok(status !== 0 && !existsSync(ios), `A phone build went ahead with ${JSON.stringify(fault)}`);
+    assert.match(stderr, command);
+  });
+}
 
 const bundle = read('dist-ios', '.js');
-assert.ok(bundle.includes('CloudStorageCloudKit'), 'The iOS bundle lacks the iCloud store');
+assert.ok(bundle.includes('isCloudAvailable'), 'The iOS bundle lacks the iCloud store');
 assert.ok(!bundle.includes('testSyncStore'), 'The iOS bundle holds the test seam');
 assert.ok(!read('dist', '.js').includes('testSyncStore'), 'The web bundle holds the test seam');
-console.log('The iCloud entitlements and the release bundles are as expected.');
+console.log('The Xcode project and the release bundles are as expected.');

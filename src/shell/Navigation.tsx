@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../store/hooks';
+import { useTapShield } from '../ui/TapShield';
 import { color } from '../ui/theme';
 import { RestoreScreen } from './RestoreScreen';
 import { stackLayout } from './screenLayouts';
@@ -12,6 +14,7 @@ export function Navigation() {
   if (restoring) return <RestoreScreen />;
   return (
     <Stack
+      layout={({ state, children }) => <Shielded top={state.routes[state.index]?.key}>{children}</Shielded>}
       screenLayout={stackLayout}
       screenOptions={{
         headerShown: false,
@@ -22,4 +25,9 @@ export function Navigation() {
       }}
     />
   );
+}
+
+function Shielded({ top, children }: { top?: string; children: ReactNode }) {
+  useTapShield(top);
+  return children;
 }

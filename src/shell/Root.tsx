@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { loadRest } from '../store/load';
 import { EngineContext, useSyncTriggers } from '../sync/useSyncTriggers';
 import { paperTheme } from '../ui/paperTheme';
+import { TapShield } from '../ui/TapShield';
 import { color } from '../ui/theme';
 import { Toasts } from '../ui/toast';
 import { boot, type Booted } from './boot';
@@ -32,6 +33,7 @@ export function Root() {
         {failure ? <OpenFailure error={failure.error} /> : app && <Diary {...app} />}
       </PaperProvider>
       <Toasts />
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

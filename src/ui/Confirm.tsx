@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { layout, Wrap } from './layout';
+import { useTapShield } from './TapShield';
 import { Text } from './Text';
 import { color, radius, size, space } from './theme';
 
@@ -21,12 +23,16 @@ type Props = {
 /** Asks before something is lost. It shows for as long as it is rendered. */
 export function Confirm(props: Props) {
   const { title, body, confirm, cancel = t('action.cancel'), onConfirm, onCancel, extra } = props;
+  const { top, bottom } = useSafeAreaInsets();
+  // In points: on iOS, Paper's dialog is two nested views, and a percentage would be of its own content.
+  const maxHeight = useWindowDimensions().height - top - bottom - 2 * space.xxl;
+  useTapShield();
   // The keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <View role="dialog" aria-label={title} testID="confirm" style={styles.content}>
+        <View role="dialog" aria-label={title} testID="confirm" style={[styles.content, { maxHeight }]}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={layout.stack}>
             <Text variant="title" role="heading">
               {title}
@@ -45,7 +51,7 @@ export function Confirm(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxWidth: size.page, maxHeight: '90%', borderRadius: radius.card, backgroundColor: color.card },
-  content: { flexShrink: 1, gap: space.xl, paddingHorizontal: space.xl, paddingBottom: space.xl },
+  dialog: { maxWidth: size.page, borderRadius: radius.card, backgroundColor: color.card },
+  content: { gap: space.xl, paddingHorizontal: space.xl, paddingBottom: space.xl },
   extra: { width: '100%' },
 });

@@ -10,10 +10,10 @@ import { Sheet } from './Sheet';
 import { color } from './theme';
 
 export function DateField({ label, kind, value, onChange, problem }: DateFieldProps) {
-  const [spunTo, setSpunTo] = useState<Date | null>(null);
+  const [openedAt, setOpenedAt] = useState<Date | null>(null);
   const isDay = kind === 'day';
   const finish = (chosen: string) => {
-    setSpunTo(null);
+    setOpenedAt(null);
     onChange(chosen);
   };
   return (
@@ -23,26 +23,31 @@ export function DateField({ label, kind, value, onChange, problem }: DateFieldPr
         text={value ? (isDay ? dayText : momentText)(value) : t('date.unset')}
         unset={!value}
         invalid={Boolean(problem)}
-        onPress={() => setSpunTo(value ? parseISO(value) : new Date())}
+        onPress={() => setOpenedAt(new Date())}
       />
-      {spunTo && (
+      {openedAt && (
         <Sheet
           title={label}
-          onClose={() => setSpunTo(null)}
-          onDone={() => finish(isDay ? dayOf(spunTo) : spunTo.toISOString())}
+          // A wheel shows its last moment for a later one, so that moment is what Done means.
+          initial={value && (isDay || parseISO(value) < openedAt) ? parseISO(value) : openedAt}
+          onClose={() => setOpenedAt(null)}
+          onDone={(spunTo) => finish(isDay ? dayOf(spunTo) : spunTo.toISOString())}
           extra={isDay && <Button inBar kind="plain" label={t('action.clear')} onPress={() => finish('')} />}
-        >
-          <DateTimePicker
-            testID="wheel"
-            display="spinner"
-            themeVariant="light"
-            textColor={color.text}
-            mode={isDay ? 'date' : 'datetime'}
-            value={spunTo}
-            onValueChange={(_, date) => setSpunTo(date)}
-            style={{ alignSelf: 'center' }}
-          />
-        </Sheet>
+          wheel={(spunTo, spin) => (
+            <DateTimePicker
+              testID="wheel"
+              display="spinner"
+              themeVariant="light"
+              textColor={color.text}
+              mode={isDay ? 'date' : 'datetime'}
+              // A stored day may be tomorrow in this time zone, and must still be shown.
+              maximumDate={isDay ? undefined : openedAt}
+              value={spunTo}
+              onValueChange={(_, date) => spin(date)}
+              style={{ alignSelf: 'center' }}
+            />
+          )}
+        />
       )}
     </Field>
   );

@@ -1,5 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { useState, type SyntheticEvent } from 'react';
+import { useLayoutEffect, useRef, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
 import { Field, fieldStyles } from './Field';
 import type { DateFieldProps } from './pickerProps';
@@ -8,22 +8,45 @@ import { color, size, type } from './theme';
 /** Not a date, so the form refuses it; blank would mean "none". */
 const HALF_TYPED = '?';
 
+function textOf(kind: DateFieldProps['kind'], value: string) {
+  if (!value || value === HALF_TYPED) return '';
+  return kind === 'day' ? value : lightFormat(value, "yyyy-MM-dd'T'HH:mm");
+}
+
 export function DateField({ label, kind, value, onChange, problem }: DateFieldProps) {
   const isDay = kind === 'day';
+  const input = useRef<HTMLInputElement>(null);
+  /** The last value that came from the form and not from typing. It keeps the seconds that the input hides. */
+  const given = useRef(value);
+  const reported = useRef<string>(undefined);
+
   // Uncontrolled, since a half-typed date has no value to control it with.
-  const [opened] = useState({ value, text: isDay ? value : lightFormat(value, "yyyy-MM-dd'T'HH:mm") });
-  const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) => {
-    if (input.validity.badInput) onChange(HALF_TYPED);
-    else if (input.value === opened.text) onChange(opened.value);
-    else onChange(isDay ? input.value : (new Date(input.value).toJSON() ?? HALF_TYPED));
-  };
+  useLayoutEffect(() => {
+    if (!input.current || value === reported.current) return;
+    given.current = reported.current = value;
+    input.current.value = textOf(kind, value);
+  }, [kind, value]);
+
+  function typed({ validity, value: text }: HTMLInputElement) {
+    if (validity.badInput) return HALF_TYPED;
+    if (isDay) return text;
+    return text === textOf(kind, given.current) ? given.current : (new Date(text).toJSON() ?? HALF_TYPED);
+  }
+
+  function report({ currentTarget }: SyntheticEvent<HTMLInputElement>) {
+    reported.current = typed(currentTarget);
+    onChange(reported.current);
+  }
+
   return (
     <Field label={label} problems={[problem]}>
       <View style={[fieldStyles.box, !!problem && fieldStyles.invalid]}>
         <input
+          ref={input}
           aria-label={label}
           type={isDay ? 'date' : 'datetime-local'}
-          defaultValue={opened.text}
+          // Without a limit, the year takes six digits.
+          max={isDay ? '9999-12-31' : '9999-12-31T23:59'}
           onChange={report}
           onBlur={report}
           style={style}

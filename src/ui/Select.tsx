@@ -10,9 +10,9 @@ const ONE_LINE = 32;
 
 export function Select<T extends string>(props: SelectProps<T>) {
   const { label, value, options, onChange, problem, bare } = props;
-  const [spunTo, setSpunTo] = useState<T | null>(null);
+  const [open, setOpen] = useState(false);
   // A wheel shows its first row for a value it does not have, so that row is what Done means.
-  const shown = (wanted: T | null) => options.find((option) => option.value === wanted) ?? options[0];
+  const shown = (wanted: T) => options.find((option) => option.value === wanted) ?? options[0];
   return (
     <Field label={bare ? undefined : label} problems={[problem]}>
       <FieldButton
@@ -20,31 +20,33 @@ export function Select<T extends string>(props: SelectProps<T>) {
         text={shown(value)?.label ?? ''}
         unset={!value}
         invalid={Boolean(problem)}
-        onPress={() => setSpunTo(value)}
+        onPress={() => setOpen(true)}
       />
-      {spunTo !== null && (
+      {open && (
         <Sheet
           title={label}
-          onClose={() => setSpunTo(null)}
-          onDone={() => {
+          initial={value}
+          onClose={() => setOpen(false)}
+          onDone={(spunTo) => {
             const chosen = shown(spunTo);
-            setSpunTo(null);
+            setOpen(false);
             if (chosen && chosen.value !== value) onChange(chosen.value);
           }}
-        >
-          <Picker
-            testID="wheel"
-            accessibilityLabel={label}
-            numberOfLines={options.some((option) => option.label.length > ONE_LINE) ? 2 : 1}
-            selectedValue={spunTo}
-            onValueChange={setSpunTo}
-            itemStyle={{ ...type.input, color: color.text }}
-          >
-            {options.map((option) => (
-              <Picker.Item key={option.value} {...option} />
-            ))}
-          </Picker>
-        </Sheet>
+          wheel={(spunTo, spin) => (
+            <Picker
+              testID="wheel"
+              accessibilityLabel={label}
+              numberOfLines={options.some((option) => option.label.length > ONE_LINE) ? 2 : 1}
+              selectedValue={spunTo}
+              onValueChange={spin}
+              itemStyle={{ ...type.input, color: color.text }}
+            >
+              {options.map((option) => (
+                <Picker.Item key={option.value} {...option} />
+              ))}
+            </Picker>
+          )}
+        />
       )}
     </Field>
   );

@@ -1,0 +1,55 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { bean, brew } from '../src/__tests__/support/records';
+import { expect, test } from './support';
+
+for (const key of ['0', 'Backspace']) {
+  for (const [url, label] of [
+    ['/brew/new', 'Date and time'],
+    ['/bean/new', 'Roast date'],
+  ]) {
+    test(`typing goes on after ${key} in ${label}`, async ({ page, app }) => {
+      await app.open(url, bean('Ridge'));
+      const [before, after] =
+        label === 'Roast date' ? ['2020-11-20', '2021-03-04'] : ['2020-11-20T09:30', '2021-03-04T09:30'];
+      await app.field(label).fill(before);
+      await app.field(label).blur();
+      await app.field(label).focus();
+      await page.keyboard.press(key);
+      await page.keyboard.type('3042021');
+      await expect(app.field(label)).toHaveValue(after);
+    });
+  }
+}
+
+/** Playwright's own click would wait until the second tap can land. */
+async function tapTwice(page, target) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await pause(200);
+  await page.mouse.click(x + width / 2, y + height / 2);
+}
+
+test("a second tap on a bean's Save does not save the cup beneath", async ({ page, app }) => {
+  const bag = bean('Ridge');
+  const cup = brew(bag);
+  await app.open(`/brew/${cup.id}/edit`, bag, cup);
+  await app.tap('Add a bean');
+  await app.fill({ Name: 'Valley' });
+  await tapTwice(page, app.button('Save'));
+  await app.tap('Cancel');
+  await expect(page.getByTestId('confirm')).toBeVisible();
+  await expect(page).toHaveURL(/\/edit$/);
+});
+
+test('a second tap on Delete leaves the question up, and one on its answer opens nothing', async ({
+  page,
+  app,
+}) => {
+  await app.open('/beans', ...Array.from({ length: 12 }, (_, index) => bean(`Bag ${index}`)));
+  await page.getByRole('button', { name: /^Bag/ }).first().click();
+  await tapTwice(page, app.button('Delete'));
+  await tapTwice(page, page.getByTestId('confirm').getByRole('button', { name: 'Delete' }));
+  await app.button('Add a bean').click({ trial: true });
+  await expect(page).toHaveURL(/\/beans$/);
+});
