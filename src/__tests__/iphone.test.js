@@ -1,4 +1,5 @@
 // What only the iPhone's side of a library shows.
+import { Commands } from '@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent';
 import 'react-native-gesture-handler/jestSetup';
 import { Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -27,14 +28,14 @@ function spinTo(newIndex) {
 
 describe('wheels', () => {
   test('a spun picker is never sent back to its old row', async () => {
+    const sendBack = jest.spyOn(Commands, 'setNativeSelectedIndex').mockImplementation(() => {});
     await launch('/bean/new');
     await tap('Process');
     for (const row of [2, 3, 1]) {
       spinTo(row);
       expect(wheel().props.selectedIndex).toBe(row);
     }
-    // Without Fabric, this is how the picker tells the native wheel to turn.
-    expect(wheel().parent.instance.setNativeProps).not.toHaveBeenCalled();
+    expect(sendBack).not.toHaveBeenCalled();
   });
 
   test("a cup's wheel stops at now, and shows now for a stored cup that is later", async () => {
