@@ -117,7 +117,7 @@ test('Delete all data needs the word, and tombstones every record', async () => 
   expect(stored('brews')).toHaveLength(4);
   await fill({ 'Type DELETE to confirm': 'DELETE ' });
   await tap('Delete all data');
-  sees('All data deleted');
+  sees('All data deleted from this device');
   const collections = ['beans', 'recipes', 'equipment', 'brews', 'brewEquipment'];
   expect(collections.flatMap(stored)).toEqual([]);
   expect(collections.flatMap(rows)).toHaveLength(17);

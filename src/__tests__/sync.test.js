@@ -1,4 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
+import { tombstoneOf } from '../domain/merge';
+import { deleteAll } from '../store/deleteCommands';
+import { createPhone } from '../sync/__tests__/phone';
 import {
   act,
   field,
@@ -14,9 +18,9 @@ import {
   today,
   wait,
 } from './support/app';
-import { createAccount, createPhoneDrive, putFile, recordsIn } from './support/fakeICloud';
+import { createAccount, createPhoneDrive, putFile, recordsIn, textIn } from './support/fakeICloud';
 import { iphone, resetIphone, setOnline } from './support/iphone';
-import { bean, entries } from './support/records';
+import { bean, brew, entries, gear, recipe } from './support/records';
 import { resetDisk } from './support/sqlite';
 
 let account;
@@ -41,7 +45,7 @@ async function addBean(Name) {
 
 async function launchOnEmptyCloud() {
   await launch();
-  await wait(4000);
+  await wait(80_000);
 }
 
 test('check 10: a recipe saved offline is sent on reconnect, and no HTTP call is ever made', async () => {
@@ -58,12 +62,12 @@ test('check 10: a recipe saved offline is sent on reconnect, and no HTTP call is
   await tap('Save');
   await go('/settings');
   await wait(5 * 60_000);
-  ['Offline', 'Last synced 6 Jan 2027, 09:00'].forEach(sees);
+  ['Offline', 'Last synced 6 Jan 2027, 09:01'].forEach(sees);
   expect([stored('recipes').length, recordsIn(account)]).toEqual([1, []]);
 
   act(() => setOnline(true));
   await wait();
-  ['Up to date', 'Last synced 6 Jan 2027, 09:05'].forEach(sees);
+  ['Up to date', 'Last synced 6 Jan 2027, 09:06'].forEach(sees);
   expect(recordsIn(account)).toMatchObject([{ collection: 'recipes', record: { name: 'In flight' } }]);
   expect(http.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
@@ -85,26 +89,132 @@ test('check 11: four beans reach a second phone behind the restore spinner', asy
   expect(field('Loading')).toBeTruthy();
   lacks('No beans yet');
   iphone.drive.deliver();
-  await wait(1000);
+  await wait(25_000);
   names.forEach(sees);
 });
 
 test('the restore counts what has come, can be left, and carries on', async () => {
   putBeans('Here', 'Also here');
-  iphone.drive.deliver();
-  iphone.drive.prompt = false;
+  const gone = { collection: 'beans', record: tombstoneOf(bean('Gone').record) };
+  putFile(account, 'diary-gone.json', { format: 1, records: [gone] });
   putBeans('Late');
-  iphone.drive.deliver();
+  iphone.drive.stuck.add('diary-Late.json');
   await launch('/beans');
+  await wait(4000);
   sees('2 records so far');
   await tap('Continue without waiting');
   sees('Here');
   await relaunch('/beans');
   lacks('Restoring from iCloud');
-  iphone.drive.deliver();
-  await wait(4000);
+  iphone.drive.stuck.clear();
+  await wait(10_000);
   sees('Late');
 });
+
+const listings = () => iphone.drive.calls.filter((call) => call === 'readdir').length;
+
+test.each([
+  ['never finishes downloading', () => iphone.drive.stuck.add('diary-Lost.json'), 'Syncing'],
+  ['stays torn', () => putFile(account, 'diary-Lost.json', '{"format":1,"rec'), 'Partly synced'],
+])(
+  'when one file %s, the restore ends, says so, backs off and hands over what is new',
+  async (_, damage, state) => {
+    putBeans('Here');
+    putBeans('Lost');
+    damage();
+    await launch();
+    await wait(150_000);
+    await tap('See why');
+    [state, /^1 file in iCloud is damaged or has not downloaded/].forEach(sees);
+    const before = listings();
+    await wait(300_000);
+    expect(listings() - before).toBeLessThanOrEqual(10);
+    await addBean('New');
+    await wait(4000);
+    expect(textIn(account)).toContain('New');
+  },
+);
+
+test.each([
+  ['stays empty', () => (iphone.drive.prompt = false), /^Still looking for a diary/],
+  ['takes', () => (iphone.drive.listingMs = 20_000), '0 records so far'],
+])(
+  'when a listing %s for 20 s, no empty diary is shown, and the diary arrives',
+  async (_, delay, progress) => {
+    putBeans('Kept');
+    delay();
+    await launch('/beans');
+    await wait(19_000);
+    ['Restoring from iCloud', progress].forEach(sees);
+    iphone.drive.prompt = true;
+    await wait(8000);
+    sees('Kept');
+  },
+);
+
+test('a first diary can be started at once, and is not called up to date while iCloud may still fill', async () => {
+  await launch('/settings');
+  await tap('Continue without waiting');
+  await addBean('Mine');
+  await go('/settings');
+  await wait(20_000);
+  ['Syncing', /^Still looking/].forEach(sees);
+  expect(recordsIn(account)).toHaveLength(1);
+  await wait(60_000);
+  sees('Up to date');
+});
+
+test('without an account nothing says "Restoring", and settings are not written again and again', async () => {
+  iphone.drive.signedIn = false;
+  await launch();
+  lacks('Restoring from iCloud');
+  await wait(1500);
+  await relaunch();
+  sees('No cups yet');
+  await wait(1500);
+  AsyncStorage.setItem.mockClear();
+  await wait(60_000);
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+test('Delete all data hints at capitals, and says whether iCloud has been cleared', async () => {
+  putBeans('Private');
+  await launch('/settings');
+  act(() => setOnline(false));
+  await fill({ 'Type DELETE to confirm': 'delete' });
+  sees('Type it in capitals: DELETE');
+  await fill({ 'Type DELETE to confirm': 'DELETE' });
+  lacks(/in capitals/);
+  await tap('Delete all data');
+  await relaunch('/settings');
+  sees(/iCloud has not been cleared yet/);
+  act(() => setOnline(true));
+  await wait();
+  sees(/iCloud has been cleared/);
+  expect(textIn(account)).not.toContain('Private');
+});
+
+test.each(['bean', 'brew', 'recipe', 'equipment'])(
+  'Save in a %s editor left untouched during another phone’s Delete all data brings nothing back',
+  async (kind) => {
+    const [bag, mill] = [bean('Old'), gear('Old', 'grinder')];
+    const built = {
+      bean: bag,
+      equipment: mill,
+      brew: brew(bag, { gear: [mill] }),
+      recipe: recipe('Old', { gear: [mill] }),
+    };
+    putFile(account, 'diary-old.json', { format: 1, records: entries(Object.values(built)) });
+    await launch(`/${kind}/${built[kind].id}/edit`);
+    const other = await createPhone({ account });
+    await other.run(deleteAll());
+    await act(() => other.sync());
+    await wait(31_000);
+    await tap('Save');
+    sees(/this entry was deleted on another phone/);
+    expect(['beans', 'brews', 'recipes', 'equipment', 'brewEquipment'].flatMap(stored)).toEqual([]);
+  },
+);
 
 test('a failed read never counts as an empty cloud', async () => {
   putBeans('Kept');
@@ -113,7 +223,7 @@ test('a failed read never counts as an empty cloud', async () => {
   await wait(30_000);
   sees('iCloud could not be read. Trying again.');
   iphone.drive.faults = {};
-  await wait(1000);
+  await wait(11_000);
   sees('Kept');
 });
 
@@ -145,7 +255,7 @@ test('erased iCloud data pauses sync and asks before uploading', async () => {
   await launchOnEmptyCloud();
   await addBean('Mine');
   account.files.clear();
-  await wait(31_000);
+  await wait(12 * 60_000);
   await tap('See why');
   sees('Sync paused');
   expect(account.files.size).toBe(0);

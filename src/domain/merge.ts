@@ -2,18 +2,23 @@ import type { StoredRecord, Tombstone } from './records';
 
 export const now = () => new Date(Date.now()).toISOString();
 
-export const justAfter = (stamp: string) => new Date(Date.parse(stamp) + 1).toISOString();
+export const laterBy = (ms: number, stamp: string) => new Date(Date.parse(stamp) + ms).toISOString();
 
-/** The later of now and 1 ms after `previous`, so a change beats what it replaces even on a slow clock. */
-export function nextStamp(previous: string): string {
-  const present = now();
-  return present > previous ? present : justAfter(previous);
-}
+export const laterOf = (a: string, b: string) => (a > b ? a : b);
 
-export function tombstoneOf({ id, createdAt, updatedAt }: Omit<Tombstone, 'deletedAt'>): Tombstone {
-  const stamp = nextStamp(updatedAt);
-  return { id, createdAt, updatedAt: stamp, deletedAt: stamp };
-}
+/** The stamp of a write that the app makes on its own, which any change by the user beats. */
+export const justAfter = (previous: string) => laterBy(1, previous);
+
+/** The earliest stamp of a change by the user. It leaves room for the app's own writes beneath it. */
+export const earliestChange = (previous: string) => laterBy(10, previous);
+
+/** Now, unless the clock is too slow for the change to beat what it replaces. */
+export const nextStamp = (previous: string) => laterOf(now(), earliestChange(previous));
+
+export const tombstoneOf = (
+  { id, createdAt, updatedAt }: Pick<Tombstone, 'id' | 'createdAt' | 'updatedAt'>,
+  stamp = nextStamp(updatedAt),
+): Tombstone => ({ id, createdAt, updatedAt: stamp, deletedAt: stamp });
 
 const contentOrder = (record: StoredRecord) =>
   JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)));

@@ -17,8 +17,20 @@ const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(n
 const score = number(RANGE.score).int();
 
 const stamps = { id, createdAt: instant, updatedAt: instant };
-const live = { ...stamps, deletedAt: optional(z.null()) };
-const tombstone = z.object({ ...stamps, deletedAt: instant });
+const live = {
+  ...stamps,
+  deletedAt: optional(z.null()),
+  /** The `updatedAt` of the wipe that the phone had seen when it saved this version. */
+  afterWipe: instant.optional(),
+  /** When a diary that was kept apart from this iCloud was brought into it. */
+  joinedAt: instant.optional(),
+};
+const tombstone = z.object({
+  ...stamps,
+  deletedAt: instant,
+  /** On a bean: the brews that were deleted with it, and the `deletedAt` of each. */
+  brews: z.record(id, instant).optional(),
+});
 
 const parameters = z.object({
   method: z.enum(METHODS),
@@ -72,6 +84,8 @@ const schemas = {
   }),
   recipeEquipment: z.object({ ...live, recipeId: id, equipmentId: id }),
   brewEquipment: z.object({ ...live, brewId: id, equipmentId: id }),
+  /** The last Delete all data. `at` is when, or null once the clock that said so is in doubt. */
+  wipes: z.object({ ...live, at: optional(instant) }),
 };
 
 export type Collection = keyof typeof schemas;
@@ -79,6 +93,7 @@ export type Live<C extends Collection = Collection> = z.output<(typeof schemas)[
 export type Tombstone = z.output<typeof tombstone>;
 export type StoredRecord = Live | Tombstone;
 export type SyncRecord = { collection: Collection; record: StoredRecord };
+export type LiveEntry = { collection: Collection; record: Live };
 /** A record without its id and timestamps: what a user edits. */
 export type Content<C extends Collection> = Omit<Live<C>, keyof typeof live>;
 
@@ -86,6 +101,7 @@ export type Bean = Live<'beans'>;
 export type Recipe = Live<'recipes'>;
 export type Gear = Live<'equipment'>;
 export type Brew = Live<'brews'>;
+export type Wipe = Live<'wipes'>;
 export type BrewParameters = z.output<typeof parameters>;
 export type GearLink = Live<'recipeEquipment' | 'brewEquipment'>;
 
@@ -96,6 +112,11 @@ export type Cup = { brew: Brew; gearIds: readonly string[] };
 export type RecipeWithGear = { recipe: Recipe; gearIds: readonly string[] };
 
 export const COLLECTIONS = Object.keys(schemas) as Collection[];
+
+/** The collections that hold what a user typed. */
+export const TEXT_COLLECTIONS: readonly Collection[] = ['beans', 'recipes', 'equipment', 'brews'];
+
+export const isLiveEntry = (entry: SyncRecord): entry is LiveEntry => !entry.record.deletedAt;
 
 export const keyOf = (collection: Collection, id: string) => `${collection}/${id}`;
 

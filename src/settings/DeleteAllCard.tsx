@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { t } from '../i18n';
 import { deleteAll } from '../store/deleteCommands';
-import { useAppDispatch } from '../store/hooks';
+import { lastWipe } from '../store/diary';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { Card } from '../ui/layout';
+import { Notice } from '../ui/states';
 import { Text } from '../ui/Text';
 import { reportFailure, toast } from '../ui/toast';
 
@@ -14,6 +16,14 @@ export function DeleteAllCard() {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const label = t('settings.deleteConfirm');
+  const isLocal = useAppSelector(({ sync }) => sync.account === 'none');
+  const outcome = useAppSelector(({ diary, sync }) => {
+    const wipe = lastWipe(diary);
+    return wipe && (wipe.updatedAt === sync.clearedWipe ? 'cleared' : 'notCleared');
+  });
+  const word = typed.normalize('NFKC').trim();
+  const confirmed = word === t('settings.deleteWord');
+  const needsCapitals = !confirmed && word.toUpperCase() === t('settings.deleteWord');
 
   async function wipe() {
     setTyped('');
@@ -22,14 +32,15 @@ export function DeleteAllCard() {
 
   return (
     <Card title={t('settings.startOver')}>
-      <Text variant="caption">{t('settings.deleteAllBody')}</Text>
-      <Field label={label}>
+      {outcome && <Notice text={t(`settings.${outcome}`)} />}
+      <Text variant="caption">{t(isLocal ? 'settings.deleteAllBodyLocal' : 'settings.deleteAllBody')}</Text>
+      <Field label={label} problems={needsCapitals ? [t('settings.deleteInCapitals')] : []}>
         <Input label={label} autoCapitalize="characters" value={typed} onChangeText={setTyped} />
       </Field>
       <Button
         kind="destroy"
         label={t('settings.deleteAll')}
-        disabled={typed.normalize('NFKC').trim() !== t('settings.deleteWord')}
+        disabled={!confirmed}
         onPress={() => void wipe()}
       />
     </Card>

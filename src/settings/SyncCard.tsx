@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { momentText } from '../domain/dates';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
+import type { SyncReport } from '../store/syncReport';
 import { EngineContext } from '../sync/useSyncTriggers';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/layout';
@@ -9,13 +10,18 @@ import { Notice } from '../ui/states';
 import { Text } from '../ui/Text';
 import { reportFailure } from '../ui/toast';
 
+function headlineOf({ syncState, paused, looking, missingFiles, newerFormat }: SyncReport) {
+  if (paused) return 'paused';
+  if (syncState === 'syncing' && looking) return 'looking';
+  return syncState === 'idle' && (missingFiles > 0 || newerFormat) ? 'partial' : syncState;
+}
+
 export function SyncCard() {
   const engine = useContext(EngineContext);
-  const { syncState, lastSyncAt, paused, newerFormat, damaged, skipped } = useAppSelector(
-    (state) => state.sync,
-  );
+  const report = useAppSelector((state) => state.sync);
+  const { lastSyncAt, paused, newerFormat, missingFiles, skipped } = report;
   const unreadable = useAppSelector((state) => Object.keys(state.runtime.unreadable).length);
-  const shown = paused ? 'paused' : syncState;
+  const shown = headlineOf(report);
   return (
     <Card title={t('sync.title')}>
       <Text variant="figure">{t(`sync.state.${shown}`)}</Text>
@@ -25,7 +31,7 @@ export function SyncCard() {
       )}
       {lastSyncAt && <Text variant="label">{t('sync.lastSynced', { date: momentText(lastSyncAt) })}</Text>}
       {newerFormat && <Notice text={t('sync.newer')} />}
-      {damaged && <Notice text={t('sync.damaged')} />}
+      {missingFiles > 0 && <Notice text={t('sync.missing', { count: missingFiles })} />}
       {skipped > 0 && <Notice text={t('sync.skipped', { count: skipped })} />}
       {unreadable > 0 && <Notice text={t('sync.unreadable', { count: unreadable })} />}
     </Card>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
-import { loadRest } from '../store/load';
+import { loadWholeDiary } from '../store/load';
 import { EngineContext, useSyncTriggers } from '../sync/useSyncTriggers';
 import { paperTheme } from '../ui/paperTheme';
 import { TapShield } from '../ui/TapShield';
@@ -22,7 +22,7 @@ export function Root() {
     boot()
       .then((booted) => {
         setApp(booted);
-        return booted.store.dispatch(loadRest());
+        return booted.store.dispatch(loadWholeDiary());
       })
       .catch((error: unknown) => setFailure({ error }));
   }, []);

@@ -1,6 +1,8 @@
-import { nextStamp, now, tombstoneOf } from '../domain/merge';
-import type { Collection, Content, Live, StoredRecord, SyncRecord } from '../domain/records';
-import { find, gearIdsOf, linksOf, OWNER_FIELD, type Diary, type LinkCollection } from './diary';
+import { justAfter, nextStamp, now, tombstoneOf } from '../domain/merge';
+import type { Brew, Collection, Content, Live, LiveEntry, StoredRecord, SyncRecord } from '../domain/records';
+import { comebackBar } from '../domain/wipe';
+import { t } from '../i18n';
+import { find, gearIdsOf, lastWipe, linksOf, OWNER_FIELD, type LinkCollection, type Lookups } from './diary';
 import { newId } from './ids';
 
 // Builders of the records that a command writes.
@@ -13,32 +15,56 @@ export function created<C extends Collection>(collection: C, id: string, content
 
 /**
  * Writes only the fields that differ from `opened`, over the record as it is now, so that a change which
- * arrived while the editor was open is kept. A record deleted meanwhile comes back with the edit.
+ * arrived while the editor was open is kept. A record deleted meanwhile comes back only with an edit.
  */
 export function edited<C extends Collection>(
-  diary: Diary,
+  diary: Lookups,
   collection: C,
   opened: Live<C>,
   content: Partial<Content<C>>,
+  gearChanged = false,
 ): SyncRecord[] {
   const changes = Object.entries(content).filter(
     ([field, value]) => opened[field as keyof Live<C>] !== value,
   );
   const present = find(diary, collection, opened.id);
-  if (present && changes.length === 0) return [];
+  if (changes.length === 0 && present) return [];
+  if (changes.length === 0 && !gearChanged) throw new Error(t('sync.deletedMeanwhile'));
   const { updatedAt } = diary.records[collection].get(opened.id) ?? opened;
-  const record = { ...(present ?? opened), ...Object.fromEntries(changes), updatedAt: nextStamp(updatedAt) };
+  const stamp = nextStamp(present ? updatedAt : comebackBar(updatedAt, lastWipe(diary)));
+  const record = { ...(present ?? opened), ...Object.fromEntries(changes), updatedAt: stamp };
   return [{ collection, record: record as StoredRecord }];
 }
 
-export const removed = (
-  collection: Collection,
-  records: readonly (StoredRecord | undefined)[],
-): SyncRecord[] => records.flatMap((record) => (record ? { collection, record: tombstoneOf(record) } : []));
+/** A change that the app makes on its own. It loses to any edit or deletion made elsewhere. */
+export const adjusted = <C extends Collection>(
+  collection: C,
+  record: Live<C>,
+  changes: Partial<Live<C>>,
+): SyncRecord => ({
+  collection,
+  record: { ...record, ...changes, updatedAt: justAfter(record.updatedAt) } as StoredRecord,
+});
+
+export const entriesIn = (collection: Collection, records: readonly (Live | undefined)[]): LiveEntry[] =>
+  records.flatMap((record) => (record ? { collection, record } : []));
+
+/** A bean's tombstone names the brews that go with it, so that a phone can tell them from one it must keep. */
+export function removed(entries: readonly LiveEntry[], stampAfter = nextStamp): SyncRecord[] {
+  const beans = entries.filter(({ collection }) => collection === 'beans');
+  const brewsByBean = new Map(beans.map(({ record }) => [record.id, {} as Record<string, string>]));
+  return entries.map(({ collection, record }) => {
+    const tombstone = tombstoneOf(record, stampAfter(record.updatedAt));
+    if (collection === 'beans') tombstone.brews = brewsByBean.get(record.id);
+    const named = collection === 'brews' && brewsByBean.get((record as Brew).beanId);
+    if (named) named[record.id] = tombstone.deletedAt;
+    return { collection, record: tombstone };
+  });
+}
 
 /** Links what the user added to `before` and unlinks what they took from it. */
 export function relinked(
-  diary: Diary,
+  diary: Lookups,
   collection: LinkCollection,
   ownerId: string,
   before: readonly string[],
@@ -51,5 +77,8 @@ export function relinked(
   );
   const link = (equipmentId: string) =>
     ({ [OWNER_FIELD[collection]]: ownerId, equipmentId }) as Content<LinkCollection>;
-  return [...added.map((id) => created(collection, newId(), link(id))), ...removed(collection, dropped)];
+  return [
+    ...added.map((id) => created(collection, newId(), link(id))),
+    ...removed(entriesIn(collection, dropped)),
+  ];
 }

@@ -75,12 +75,27 @@ export async function openDatabase(name: string) {
   // Deleted notes are overwritten, not left behind in free pages.
   await db.execAsync(`PRAGMA secure_delete = ON; ${format ? '' : SCHEMA}`);
 
+  /** `queued` says whether the records wait to be pushed, or which of them do. */
+  async function write(records: SyncRecord[], queued: boolean | ReadonlySet<SyncRecord>, meta: Meta = {}) {
+    const rows = [
+      ...records.map((entry) => [
+        entry.collection,
+        entry.record.id,
+        lookupOf(entry),
+        Number(typeof queued === 'boolean' ? queued : queued.has(entry)),
+        JSON.stringify(entry.record),
+      ]),
+      ...Object.entries(meta).map(([key, value]) => ['meta', key, null, 0, JSON.stringify(value)]),
+    ];
+    await db.runAsync(WRITE, JSON.stringify(rows));
+  }
+
   return {
     /** The newest brews, with their links, beans and recipes. */
     firstScreen: () => db.getAllAsync<Row>(FIRST_SCREEN),
     shelf: () =>
       db.getAllAsync<Row>(
-        `${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment')`,
+        `${SELECT} WHERE collection IN ('beans', 'recipes', 'equipment', 'recipeEquipment', 'wipes')`,
       ),
     isEmpty: async () => (await db.getAllAsync(`${SELECT} WHERE collection != 'meta' LIMIT 1`)).length === 0,
     async pageCount() {
@@ -96,19 +111,8 @@ export async function openDatabase(name: string) {
         after?.position ?? 0,
       ),
 
-    async write(records: SyncRecord[], queued: boolean, meta: Meta = {}) {
-      const rows = [
-        ...records.map((entry) => [
-          entry.collection,
-          entry.record.id,
-          lookupOf(entry),
-          Number(queued),
-          JSON.stringify(entry.record),
-        ]),
-        ...Object.entries(meta).map(([key, value]) => ['meta', key, null, 0, JSON.stringify(value)]),
-      ];
-      await db.runAsync(WRITE, JSON.stringify(rows));
-    },
+    write,
+    writeMeta: (meta: Meta) => write([], false, meta),
 
     /** A row that changed since it was read stays queued. */
     async dequeue(rows: Row[]) {

@@ -1,78 +1,71 @@
-import { justAfter, now, tombstoneOf } from '../domain/merge';
-import { COLLECTIONS, type SyncRecord } from '../domain/records';
-import { removed } from './changes';
-import type { Meta } from './database';
-import { entriesOf, find, linksOf, liveIn, type Diary, type LinkCollection } from './diary';
-import { newId } from './ids';
-import { loadRest } from './load';
-import type { Command } from './state';
-import { commit } from './write';
+import { earliestChange, nextStamp, now, tombstoneOf } from '../domain/merge';
+import type { SyncRecord } from '../domain/records';
+import { WIPE_ID } from '../domain/wipe';
+import { adjusted, entriesIn, removed } from './changes';
+import {
+  cupsOfBean,
+  cupsOfRecipe,
+  find,
+  liveEntriesOf,
+  liveIn,
+  type Diary,
+  type LinkCollection,
+} from './diary';
+import { write } from './write';
 
-/** What Delete all data leaves for sync, which clears from iCloud deleted records created `upTo` then. */
-export type Wipe = { id: string; upTo: string };
-export const WIPE_KEY = 'wipe';
+// The links of a deleted brew or recipe stay. They hold no text, and an edit on another phone can bring
+// their owner back.
 
-/** A deletion reaches into old brews, so it waits until all of them are read. */
-const deletion =
-  (plan: (diary: Diary) => SyncRecord[], meta?: () => Meta): Command =>
-  async (dispatch) => {
-    await dispatch(loadRest());
-    await dispatch(commit(plan, meta?.()));
-  };
+const deletion = (plan: (diary: Diary) => SyncRecord[]) => write(({ diary }) => ({ own: plan(diary) }));
 
-const brewRemoval = (diary: Diary, id: string) => [
-  ...removed('brews', [find(diary, 'brews', id)]),
-  ...removed('brewEquipment', linksOf(diary, 'brewEquipment', id)),
-];
-
-export const deleteBrew = (id: string) => commit((diary) => brewRemoval(diary, id));
+export const deleteBrew = (id: string) =>
+  deletion((diary) => removed(entriesIn('brews', [find(diary, 'brews', id)])));
 
 export const deleteBean = (id: string) =>
-  deletion((diary) => [
-    ...removed('beans', [find(diary, 'beans', id)]),
-    ...diary.timeline.flatMap(({ brew }) => (brew.beanId === id ? brewRemoval(diary, brew.id) : [])),
-  ]);
+  deletion((diary) => {
+    const brews = cupsOfBean(diary, id).map(({ brew }) => brew);
+    return removed([...entriesIn('beans', [find(diary, 'beans', id)]), ...entriesIn('brews', brews)]);
+  });
 
 export const deleteRecipe = (id: string) =>
   deletion((diary) => [
-    ...removed('recipes', [find(diary, 'recipes', id)]),
-    ...removed('recipeEquipment', linksOf(diary, 'recipeEquipment', id)),
-    ...diary.timeline
-      .filter(({ brew }) => brew.recipeId === id)
-      .map(({ brew }): SyncRecord => ({
-        collection: 'brews',
-        // The smallest step forward, so that it cannot beat a real edit made elsewhere.
-        record: { ...brew, recipeId: null, updatedAt: justAfter(brew.updatedAt) },
-      })),
+    ...removed(entriesIn('recipes', [find(diary, 'recipes', id)])),
+    ...cupsOfRecipe(diary, id).map(({ brew }) => adjusted('brews', brew, { recipeId: null })),
   ]);
 
 export const deleteGear = (id: string) =>
-  deletion((diary) => [
-    ...removed('equipment', [find(diary, 'equipment', id)]),
-    ...(['recipeEquipment', 'brewEquipment'] as const).flatMap((collection) =>
-      removed(
+  deletion((diary) => {
+    const links = (collection: LinkCollection) =>
+      entriesIn(
         collection,
         liveIn<LinkCollection>(diary.records[collection]).filter((link) => link.equipmentId === id),
-      ),
-    ),
-  ]);
+      );
+    return removed([
+      ...entriesIn('equipment', [find(diary, 'equipment', id)]),
+      ...links('recipeEquipment'),
+      ...links('brewEquipment'),
+    ]);
+  });
 
-function wipeOf(diary: Diary): Wipe {
-  const stamps = entriesOf(diary).map(({ record }) => record.updatedAt);
-  const latest = stamps.reduce((a, b) => (a > b ? a : b), now());
-  return { id: newId(), upTo: latest };
+function newWipe(diary: Diary): SyncRecord {
+  const [at, previous] = [now(), diary.records.wipes.get(WIPE_ID)];
+  const updatedAt = previous ? nextStamp(previous.updatedAt) : at;
+  return { collection: 'wipes', record: { id: WIPE_ID, createdAt: at, updatedAt, deletedAt: null, at } };
 }
 
-export const deleteAll = (): Command => (dispatch, getState) =>
-  dispatch(
-    deletion(
-      (diary) => [
-        ...COLLECTIONS.flatMap((collection) => removed(collection, liveIn(diary.records[collection]))),
-        ...Object.values(getState().runtime.unreadable).map(({ collection, id }) => ({
+export const deleteAll = () =>
+  write(({ diary, runtime, sync }) => ({
+    own: [
+      // A diary that never had an account must not erase the one that it finds on signing in.
+      ...(sync.account === 'none' ? [] : [newWipe(diary)]),
+      // These beat only the versions held here. The wipe decides about the others.
+      ...removed(liveEntriesOf(diary), earliestChange),
+      ...Object.values(runtime.unreadable)
+        .filter(({ collection }) => collection !== 'wipes')
+        .map(({ collection, id }) => ({
           collection,
           record: tombstoneOf({ id, createdAt: now(), updatedAt: now() }),
         })),
-      ],
-      () => ({ [WIPE_KEY]: wipeOf(getState().diary) }),
-    ),
-  );
+    ],
+    drafts: {},
+  }));

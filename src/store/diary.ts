@@ -1,6 +1,7 @@
 import { beats } from '../domain/merge';
 import {
   COLLECTIONS,
+  isLiveEntry,
   type Collection,
   type Cup,
   type GearLink,
@@ -8,6 +9,7 @@ import {
   type StoredRecord,
   type SyncRecord,
 } from '../domain/records';
+import { WIPE_ID } from '../domain/wipe';
 import { Table } from './table';
 import { newestFirst, NO_CUPS, positionOf, regrouped, reordered, type Timeline } from './timeline';
 
@@ -30,6 +32,12 @@ export type Diary = {
   timelineByRecipe: Table<Timeline>;
 };
 
+/** As much of a diary as is sound before all of it is read: records by id, and no way to list them. */
+export type Lookups = {
+  records: Record<Collection, Pick<Records, 'get'>>;
+  kits: Record<LinkCollection, Pick<Table<Kit>, 'get'>>;
+};
+
 export const OWNER_FIELD = { recipeEquipment: 'recipeId', brewEquipment: 'brewId' } as const;
 
 const NO_KIT: Kit = { links: [], gearIds: [] };
@@ -48,10 +56,12 @@ export const emptyDiary: Diary = {
 const isLive = <C extends Collection>(record: StoredRecord | undefined): record is Live<C> =>
   record?.deletedAt === null;
 
-export function find<C extends Collection>(diary: Diary, collection: C, id: Id) {
+export function find<C extends Collection>(diary: Lookups, collection: C, id: Id) {
   const record = id ? diary.records[collection].get(id) : undefined;
   return isLive<C>(record) ? record : undefined;
 }
+
+export const lastWipe = (diary: Lookups) => find(diary, 'wipes', WIPE_ID);
 
 export function findCup(diary: Diary, id: Id): Cup | undefined {
   const brew = find(diary, 'brews', id);
@@ -65,7 +75,7 @@ export const cupsOfBean = (diary: Diary, id: Id) => (id && diary.timelineByBean.
 export const cupsOfRecipe = (diary: Diary, id: Id) => (id && diary.timelineByRecipe.get(id)) || NO_CUPS;
 
 /** The diary's own version of a record, which may be a tombstone. */
-export const ownVersion = (diary: Diary, { collection, record }: SyncRecord) =>
+export const ownVersion = (diary: Lookups, { collection, record }: SyncRecord) =>
   diary.records[collection].get(record.id);
 
 export const liveIn = <C extends Collection>(records: Records) => records.values().filter(isLive<C>);
@@ -75,14 +85,20 @@ export const entriesOf = (diary: Diary, collections = COLLECTIONS): SyncRecord[]
     diary.records[collection].values().map((record) => ({ collection, record })),
   );
 
-const kitOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
+/** Every record that the user made and has not deleted. */
+export const liveEntriesOf = (diary: Diary) =>
+  entriesOf(diary)
+    .filter(isLiveEntry)
+    .filter(({ collection }) => collection !== 'wipes');
+
+const kitOf = (diary: Lookups, collection: LinkCollection, ownerId: string) =>
   diary.kits[collection].get(ownerId) ?? NO_KIT;
 
-export const linksOf = (diary: Diary, collection: LinkCollection, ownerId: string): readonly GearLink[] =>
+export const linksOf = (diary: Lookups, collection: LinkCollection, ownerId: string): readonly GearLink[] =>
   kitOf(diary, collection, ownerId).links;
 
 /** Sorted, and the same array until the owner's links change. */
-export const gearIdsOf = (diary: Diary, collection: LinkCollection, ownerId: string) =>
+export const gearIdsOf = (diary: Lookups, collection: LinkCollection, ownerId: string) =>
   kitOf(diary, collection, ownerId).gearIds;
 
 function gearIdsIn(links: readonly GearLink[]) {

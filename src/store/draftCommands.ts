@@ -10,6 +10,6 @@ export const changeDrafts =
       if (Object.entries(changes).every(([key, draft]) => !draft && !before[key])) return;
       const entries = Object.entries({ ...before, ...changes });
       const drafts = Object.fromEntries(entries.flatMap(([key, draft]) => (draft ? [[key, draft]] : [])));
-      await db.write([], false, { [DRAFTS_KEY]: drafts });
+      await db.writeMeta({ [DRAFTS_KEY]: drafts });
       dispatch(draftsStored(drafts));
     });

@@ -40,6 +40,9 @@ const isBrew = (brew: Fields) =>
 
 const isLink = (link: Fields) => isId(link.brewId) && isId(link.equipmentId);
 
+const hasSoundMarks = ({ afterWipe, joinedAt }: Fields) =>
+  (afterWipe === undefined || isStamp(afterWipe)) && (joinedAt === undefined || isStamp(joinedAt));
+
 const isTombstone = (record: Fields) => isStamp(record.deletedAt) && Object.keys(record).length === 4;
 
 function intactIn(bodies: string | null, hasContent: (record: Fields) => boolean) {
@@ -50,7 +53,7 @@ function intactIn(bodies: string | null, hasContent: (record: Fields) => boolean
       isId(record.id) &&
       isStamp(record.createdAt) &&
       (record.updatedAt === record.createdAt || isStamp(record.updatedAt)) &&
-      (record.deletedAt === null ? hasContent(record) : isTombstone(record)),
+      (record.deletedAt === null ? hasContent(record) && hasSoundMarks(record) : isTombstone(record)),
   );
   return intact ? (records as StoredRecord[]) : null;
 }

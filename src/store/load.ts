@@ -3,7 +3,7 @@ import { recordIn, type Database, type Row } from './database';
 import { revisionOf, type Diary } from './diary';
 import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
 import { intactRecords } from './historyPage';
-import { historyLoaded, rowsLoaded, type Command, type UnreadableRow } from './state';
+import { historyLoaded, rowsLoaded, type Command, type State, type UnreadableRow } from './state';
 
 /** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */
 const PAGES_AHEAD = 4;
@@ -50,10 +50,21 @@ async function readHistory(db: Database, diary: Diary) {
   return { history: revision.finish(), unreadable };
 }
 
-/** Reads the rest of the diary, once however often it is called. Old brews are published together. */
-export const loadRest = (): Command => (dispatch, getState, services) =>
-  (services.wholeDiaryRead ??= (async () => {
-    const { db } = services;
-    dispatch(rowsLoaded({ ...readRows(await db.shelf()), stage: 'shelf' }));
-    dispatch(historyLoaded({ ...(await readHistory(db, getState().diary)), stage: 'whole' }));
+/** Reads every bean, recipe and piece of gear, once however often it is called. */
+export const loadShelf = (): Command => (dispatch, _, services) =>
+  (services.shelfRead ??= (async () => {
+    dispatch(rowsLoaded({ ...readRows(await services.db.shelf()), stage: 'shelf' }));
   })());
+
+/** Reads all that is still unread, once however often it is called. Old brews are published together. */
+export const loadWholeDiary = (): Command => (dispatch, getState, services) =>
+  (services.wholeDiaryRead ??= (async () => {
+    await dispatch(loadShelf());
+    dispatch(historyLoaded({ ...(await readHistory(services.db, getState().diary)), stage: 'whole' }));
+  })());
+
+/** The state once every record is in it, for a reader that has to know them all. */
+export const wholeState = (): Command<State> => async (dispatch, getState) => {
+  await dispatch(loadWholeDiary());
+  return getState();
+};

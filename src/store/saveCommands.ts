@@ -9,11 +9,12 @@ import type {
   RecipeWithGear,
   SyncRecord,
 } from '../domain/records';
-import { created, edited, relinked } from './changes';
-import { find, type Diary } from './diary';
+import { t } from '../i18n';
+import { adjusted, created, edited, relinked } from './changes';
+import { find, gearIdsOf, type Lookups } from './diary';
 import { newId } from './ids';
 import { recordAdded, type Command } from './state';
-import { commit } from './write';
+import { writeEarly } from './write';
 
 // `opened` is the record as its editor found it; without one, a new record is made.
 
@@ -21,25 +22,32 @@ type WithGear<C extends Collection> = Content<C> & { gearIds: readonly string[] 
 
 const LINKS = { brews: 'brewEquipment', recipes: 'recipeEquipment' } as const;
 
+const isDeleted = (diary: Lookups, collection: Collection, id: string) =>
+  Boolean(diary.records[collection].get(id)?.deletedAt);
+
 const saved = <C extends Collection>(
-  diary: Diary,
+  diary: Lookups,
   name: C,
   id: string,
   content: Content<C>,
   opened?: Live<C>,
-) => (opened ? edited(diary, name, opened, content) : [created(name, id, content)]);
+  gearChanged?: boolean,
+) => (opened ? edited(diary, name, opened, content, gearChanged) : [created(name, id, content)]);
 
 function savedWithGear<C extends keyof typeof LINKS>(
-  diary: Diary,
+  diary: Lookups,
   collection: C,
   id: string,
   { gearIds, ...content }: WithGear<C>,
   opened?: { record: Live<C>; gearIds: readonly string[] },
 ): SyncRecord[] {
-  const before = opened && find(diary, collection, id) ? opened.gearIds : [];
+  const links = LINKS[collection];
+  const gearChanged = [...gearIds].sort().join() !== opened?.gearIds.join();
+  // A record that was deleted meanwhile comes back with the gear that its editor showed.
+  const before = opened && find(diary, collection, id) ? opened.gearIds : gearIdsOf(diary, links, id);
   return [
-    ...saved(diary, collection, id, content as unknown as Content<C>, opened?.record),
-    ...relinked(diary, LINKS[collection], id, before, gearIds),
+    ...saved(diary, collection, id, content as unknown as Content<C>, opened?.record, gearChanged),
+    ...relinked(diary, links, id, before, gearIds),
   ];
 }
 
@@ -48,11 +56,11 @@ const save =
   (
     collection: Collection,
     openedId: string | undefined,
-    plan: (diary: Diary, id: string) => SyncRecord[],
+    plan: (diary: Lookups, id: string) => SyncRecord[],
   ): Command<string> =>
   async (dispatch) => {
     const id = openedId ?? newId();
-    await dispatch(commit((diary) => plan(diary, id)));
+    await dispatch(writeEarly((diary) => plan(diary, id)));
     if (!openedId) dispatch(recordAdded({ collection, id }));
     return id;
   };
@@ -64,9 +72,15 @@ export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
   save('equipment', opened?.id, (diary, id) => saved(diary, 'equipment', id, content, opened));
 
 export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
-  save('brews', opened?.brew.id, (diary, id) =>
-    savedWithGear(diary, 'brews', id, content, opened && { record: opened.brew, gearIds: opened.gearIds }),
-  );
+  save('brews', opened?.brew.id, (diary, id) => {
+    const before = opened && { record: opened.brew, gearIds: opened.gearIds };
+    const records = savedWithGear(diary, 'brews', id, content, before);
+    const beanId = (records[0]?.record as Brew | undefined)?.beanId;
+    if (beanId && beanId !== find(diary, 'brews', id)?.beanId && isDeleted(diary, 'beans', beanId)) {
+      throw new Error(t('sync.beanDeleted'));
+    }
+    return records;
+  });
 
 /** A recipe made from a brew that has none becomes that brew's recipe. */
 export const saveRecipe = (
@@ -83,12 +97,12 @@ export const saveRecipe = (
         content,
         opened && { record: opened.recipe, gearIds: opened.gearIds },
       ),
-      ...(brew && lacksRecipe(diary, brew) ? edited(diary, 'brews', brew, { recipeId: id }) : []),
+      ...(brew && lacksRecipe(diary, brew) ? [adjusted('brews', brew, { recipeId: id })] : []),
     ];
   });
 
-const lacksRecipe = (diary: Diary, { recipeId }: Brew) =>
-  !recipeId || Boolean(diary.records.recipes.get(recipeId)?.deletedAt);
+const lacksRecipe = (diary: Lookups, { recipeId }: Brew) =>
+  !recipeId || isDeleted(diary, 'recipes', recipeId);
 
 export const amend = <C extends Collection>(collection: C, record: Live<C>, content: Partial<Content<C>>) =>
-  commit((diary) => edited(diary, collection, record, content));
+  writeEarly((diary) => edited(diary, collection, record, content));

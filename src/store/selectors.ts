@@ -70,7 +70,7 @@ export function findRecipeWithGear(diary: Diary, id: string | null | undefined):
 }
 
 export const selectNeedsAttention = ({ sync, runtime }: State) =>
-  sync.paused || sync.newerFormat || Object.keys(runtime.unreadable).length > 0;
+  sync.paused || sync.newerFormat || sync.missingFiles > 0 || Object.keys(runtime.unreadable).length > 0;
 
 export const selectRecipesUsing = select(
   [selectRecipes, (state) => state.diary.kits.recipeEquipment, (_, gearId: string) => gearId],

@@ -32,5 +32,6 @@ export const reportPass =
   async (dispatch, getState) => {
     dispatch(syncReported(report));
     const { syncState, lastSyncAt } = getState().sync;
-    await AsyncStorage.setItem('sync', JSON.stringify({ syncState, lastSyncAt }));
+    const text = JSON.stringify({ syncState, lastSyncAt });
+    if (text !== (await AsyncStorage.getItem('sync'))) await AsyncStorage.setItem('sync', text);
   };

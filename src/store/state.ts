@@ -91,7 +91,12 @@ const units = createSlice({
 export const { dayChanged, recordAdded } = runtime.actions;
 export const { unitsChanged } = units.actions;
 
-type Services = { db: Database; inTurn: ReturnType<typeof createTurns>; wholeDiaryRead?: Promise<void> };
+type Services = {
+  db: Database;
+  inTurn: ReturnType<typeof createTurns>;
+  shelfRead?: Promise<void>;
+  wholeDiaryRead?: Promise<void>;
+};
 
 export const createStore = (db: Database) =>
   configureStore({

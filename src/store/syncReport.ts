@@ -5,13 +5,20 @@ export const SYNC_STATES = ['idle', 'syncing', 'offline', 'unavailable', 'error'
 export type SyncReport = {
   syncState: (typeof SYNC_STATES)[number];
   lastSyncAt: string | null;
+  /** Whether this diary has ever had an iCloud account. Unknown until the first answer. */
+  account: 'unknown' | 'none' | 'found';
   /** The restore screen stands in for the app. */
   restoring: boolean;
+  /** iCloud may not have listed all its files yet. */
+  looking: boolean;
   /** The cloud holds none of this diary's files, and the user has not said what to do. */
   paused: boolean;
   newerFormat: boolean;
-  damaged: boolean;
+  /** Files that are damaged, or whose download has stalled. */
+  missingFiles: number;
   skipped: number;
+  /** The `updatedAt` of the last wipe that has been carried out in iCloud. */
+  clearedWipe: string | null;
 };
 
 export const sync = createSlice({
@@ -19,11 +26,14 @@ export const sync = createSlice({
   initialState: {
     syncState: 'unavailable',
     lastSyncAt: null,
+    account: 'none',
     restoring: false,
+    looking: false,
     paused: false,
     newerFormat: false,
-    damaged: false,
+    missingFiles: 0,
     skipped: 0,
+    clearedWipe: null,
   } as SyncReport,
   reducers: {
     syncReported(state, { payload }: PayloadAction<Partial<SyncReport>>) {

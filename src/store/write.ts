@@ -1,45 +1,53 @@
-import { beats } from '../domain/merge';
-import { keyOf, readRecord, type SyncRecord } from '../domain/records';
+import { isLiveEntry, readRecord, type SyncRecord } from '../domain/records';
+import { WIPE_ID } from '../domain/wipe';
 import { t } from '../i18n';
 import type { Meta } from './database';
-import { ownVersion, type Diary } from './diary';
-import { recordsWritten, type Command } from './state';
+import type { Lookups } from './diary';
+import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
+import { loadShelf, loadWholeDiary } from './load';
+import { recordsWritten, type Command, type State } from './state';
 
-/**
- * The one door to the diary: SQLite first, then Redux. Writes take turns, so each plan sees the
- * result of the write before it.
- */
-const write =
-  (plan: (diary: Diary) => SyncRecord[], own: boolean, meta?: Meta): Command =>
-  (dispatch, getState, { db, inTurn }) =>
-    inTurn(async () => {
-      const records = plan(getState().diary);
-      if (records.length > 0 || meta) await db.write(records, own, meta);
-      if (records.length > 0) dispatch(recordsWritten({ records, own }));
-    });
+// The one door to the diary: SQLite first, in one statement, then Redux. Writes take turns, so each plan
+// sees the result of the write before it. No plan runs before what it is shown has been read.
 
-function checked(entry: SyncRecord): SyncRecord {
-  const valid = readRecord(entry);
+export type Change = {
+  /** Made on this phone, and queued for sync. */
+  own?: SyncRecord[];
+  pulled?: SyncRecord[];
+  /** Replaces every draft. */
+  drafts?: Drafts;
+  meta?: Meta;
+};
+
+/** Nothing is written that could not be read back, and each save names the wipe that it comes after. */
+function sealed(entry: SyncRecord, afterWipe: string | undefined): SyncRecord {
+  if (!isLiveEntry(entry) || entry.collection === 'wipes') return entry;
+  const valid = readRecord(afterWipe ? { ...entry, record: { ...entry.record, afterWipe } } : entry);
   if (!valid) throw new Error(t('problem.record'));
   return valid;
 }
 
-/** A change by the user, queued for sync. Nothing is written that could not be read back. */
-export const commit = (plan: (diary: Diary) => SyncRecord[], meta?: Meta) =>
-  write((diary) => plan(diary).map(checked), true, meta);
+const writeAfter =
+  (load: () => Command, plan: (state: State) => Change): Command =>
+  async (dispatch, getState, { db, inTurn }) => {
+    await dispatch(load());
+    await inTurn(async () => {
+      const { own = [], pulled = [], drafts, meta } = plan(getState());
+      const wipe =
+        pulled.find(({ collection }) => collection === 'wipes')?.record ??
+        getState().diary.records.wipes.get(WIPE_ID);
+      const queued = own.map((entry) => sealed(entry, wipe?.updatedAt));
+      const records = pulled.concat(queued);
+      if (records.length === 0 && !drafts && !meta) return;
+      await db.write(records, new Set(queued), { ...meta, ...(drafts && { [DRAFTS_KEY]: drafts }) });
+      if (records.length > 0) dispatch(recordsWritten({ records, own: queued.length > 0 }));
+      if (drafts) dispatch(draftsStored(drafts));
+    });
+  };
 
-/** Takes in pulled records that beat the ones held. */
-export const merge = (pulled: SyncRecord[], meta?: Meta) =>
-  write(
-    (diary) => {
-      const winners = new Map<string, SyncRecord>();
-      for (const entry of pulled) {
-        const key = keyOf(entry.collection, entry.record.id);
-        if (beats(entry.record, winners.get(key)?.record ?? ownVersion(diary, entry)))
-          winners.set(key, entry);
-      }
-      return [...winners.values()];
-    },
-    false,
-    meta,
-  );
+/** Waits until the whole diary has been read. */
+export const write = (plan: (state: State) => Change) => writeAfter(loadWholeDiary, plan);
+
+/** For an editor's save, which need not wait for old brews, and so can only look records up by id. */
+export const writeEarly = (plan: (diary: Lookups) => SyncRecord[]) =>
+  writeAfter(loadShelf, ({ diary }) => ({ own: plan(diary) }));

@@ -1,18 +1,20 @@
 import { now } from '../domain/merge';
 import type { Database } from '../store/database';
-import { loadRest } from '../store/load';
 import { reportPass } from '../store/settings';
 import type { Store } from '../store/state';
 import { syncReported, type SyncReport } from '../store/syncReport';
-import { merge } from '../store/write';
 import { createExchange } from './exchange';
 import type { SyncStore } from './SyncStore';
+import { withTimeout } from './time';
 
 const RESTORING_KEY = 'restoring';
-/** On a new phone iCloud lists nothing at first, and gives no sign of when it has caught up. */
-const EMPTY_CLOUD_PATIENCE_MS = 3000;
+const CALL_TIMEOUT_MS = 60_000;
+const ERASE_TIMEOUT_MS = 600_000;
 /** A pass that ends sooner than this is never shown as syncing, so the status does not flicker. */
 const QUIET_MS = 300;
+/** When nothing has arrived for this long, what is still downloading is reported as missing. */
+const STALLED_MS = 90_000;
+const LONGEST_WAIT_MS = 60_000;
 const NEXT_PASS_MS = {
   restoring: 500,
   change: 400,
@@ -23,43 +25,56 @@ const NEXT_PASS_MS = {
   idle: 30_000,
 };
 
+const withTimeouts = (cloud: SyncStore): Required<SyncStore> => ({
+  status: () => withTimeout(cloud.status(), CALL_TIMEOUT_MS),
+  pull: (since) => withTimeout(cloud.pull(since), CALL_TIMEOUT_MS),
+  push: (records) => withTimeout(cloud.push(records), CALL_TIMEOUT_MS),
+  erase: async (deletions) => !cloud.erase || withTimeout(cloud.erase(deletions), ERASE_TIMEOUT_MS),
+  adopt: async () => cloud.adopt && withTimeout(cloud.adopt(), CALL_TIMEOUT_MS),
+});
+
 /** Decides when passes run, one at a time, and turns their results into what the screens show. */
 export async function createEngine(store: Store, db: Database, cloud: SyncStore) {
   const [exchange, interrupted] = await Promise.all([
-    createExchange(store, db, cloud),
+    createExchange(store, db, withTimeouts(cloud)),
     db.readMeta(RESTORING_KEY),
   ]);
+  const { place } = exchange;
   const report = () => store.getState().sync;
-  const neverPulled = () => exchange.bookmark().cursor === null;
+  const neverPulled = () => place().cursor === null;
 
   async function setRestoring(restoring: boolean) {
     if (restoring === report().restoring) return;
     store.dispatch(syncReported({ restoring }));
-    await store.dispatch(merge([], { [RESTORING_KEY]: restoring }));
+    await db.writeMeta({ [RESTORING_KEY]: restoring });
   }
 
-  let firstAnswerAt: number | undefined;
+  /** Since when passes have been failing or waiting, with nothing arriving. */
+  let stuckSince: number | undefined;
+  const stuckMs = () => (stuckSince === undefined ? 0 : Date.now() - stuckSince);
 
   async function pass(): Promise<Partial<SyncReport>> {
-    // A merge has to know every record that the phone holds.
-    await store.dispatch(loadRest());
-    const status = await exchange.status();
-    if (status !== 'available') {
-      if (neverPulled() || status === 'unavailable') await setRestoring(false);
-      return { syncState: status, paused: false };
+    const syncState = await exchange.status();
+    store.dispatch(syncReported({ account: place().noAccount ? 'none' : 'found' }));
+    if (syncState !== 'available') {
+      if (neverPulled() || syncState === 'unavailable') await setRestoring(false);
+      return { syncState, paused: false };
     }
-    const page = await exchange.run();
-    firstAnswerAt ??= Date.now();
-    const patient = Date.now() - firstAnswerAt < EMPTY_CLOUD_PATIENCE_MS && (await db.isEmpty());
-    if (page.foreign || (page.complete && !patient)) await setRestoring(false);
-    if (page.foreign) return { syncState: 'error', paused: true };
+    const [cursor, wasStalled] = [place().cursor, stuckMs() >= STALLED_MS];
+    const { complete, waiting, files, foreign, newerFormat } = await exchange.run(wasStalled);
+    const looking = waiting === 'listing';
+    const stalled = wasStalled && cursor === place().cursor;
+    if (foreign || complete || stalled) await setRestoring(false);
+    if (foreign) return { syncState: looking ? 'syncing' : 'error', looking, paused: !looking };
     return {
-      syncState: page.complete ? 'idle' : 'syncing',
+      syncState: complete ? 'idle' : 'syncing',
       lastSyncAt: now(),
+      looking,
       paused: false,
-      newerFormat: Boolean(page.newerFormat),
-      damaged: page.waiting === 'damaged',
-      skipped: exchange.bookmark().skipped.length,
+      newerFormat: Boolean(newerFormat),
+      missingFiles: files ? files.damaged + (stalled ? files.downloading : 0) : 0,
+      skipped: place().skipped.length,
+      clearedWipe: place().clearedWipe,
     };
   }
 
@@ -77,13 +92,17 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     while (wanted) {
       wanted = false;
       const slow = setTimeout(() => store.dispatch(syncReported({ syncState: 'syncing' })), QUIET_MS);
+      const { cursor } = place();
       const result = await pass().catch((): Partial<SyncReport> => ({ syncState: 'error' }));
       clearTimeout(slow);
+      const isStuck = result.syncState === 'syncing' || result.syncState === 'error';
+      stuckSince = isStuck && cursor === place().cursor ? (stuckSince ?? Date.now()) : undefined;
       // The report is on screen either way, and the next pass stores it again.
       await store.dispatch(reportPass(result)).catch(() => undefined);
     }
     running = undefined;
-    syncIn(NEXT_PASS_MS[report().restoring ? 'restoring' : report().syncState]);
+    const usualMs = NEXT_PASS_MS[report().restoring ? 'restoring' : report().syncState];
+    syncIn(Math.min(Math.max(usualMs, stuckMs() / 3), LONGEST_WAIT_MS));
   }
 
   /** Resolves once a pass that began after this call has ended. Never rejects. */
@@ -92,8 +111,11 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     return (running ??= runWhileWanted());
   }
 
-  store.dispatch(syncReported({ syncState: 'syncing' }));
-  await setRestoring(interrupted === true || (neverPulled() && (await db.isEmpty())));
+  if (!place().noAccount) {
+    const account = neverPulled() ? 'unknown' : 'found';
+    store.dispatch(syncReported({ syncState: 'syncing', account, clearedWipe: place().clearedWipe }));
+    await setRestoring(interrupted === true || (neverPulled() && (await db.isEmpty())));
+  }
 
   return {
     sync,

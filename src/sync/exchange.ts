@@ -1,122 +1,114 @@
-import { beats } from '../domain/merge';
-import { keyOf, readRecord, type SyncRecord } from '../domain/records';
+import { justAfter, now, tombstoneOf } from '../domain/merge';
+import { readRecord, type Brew, type SyncRecord, type Wipe } from '../domain/records';
+import { adjusted, entriesIn, removed } from '../store/changes';
 import { recordIn, type Database } from '../store/database';
-import { WIPE_KEY, type Wipe } from '../store/deleteCommands';
-import { entriesOf, ownVersion } from '../store/diary';
+import { find, lastWipe, liveEntriesOf, ownVersion, type Diary } from '../store/diary';
+import { parseJson } from '../store/json';
+import { wholeState } from '../store/load';
 import type { Store } from '../store/state';
-import { merge } from '../store/write';
-import { BOOKMARK_KEY, bookmarkSchema, type Bookmark } from './bookmark';
+import { write } from '../store/write';
+import { openBookmark } from './bookmark';
+import { createIntake } from './intake';
 import type { Pulled, SyncStore } from './SyncStore';
-import { withTimeout } from './time';
 
-const CALL_TIMEOUT_MS = 60_000;
-const PURGE_TIMEOUT_MS = 600_000;
-/** Records merged in one write. A save waits for one such write at most. */
-const BATCH = 2000;
 /** A pass sends and reads back this often at most, so a cloud that drops writes cannot hold it. */
 const ROUNDS = 3;
-const SKIPPED_KEPT = 1000;
 
-const keyFor = (entry: SyncRecord) => keyOf(entry.collection, entry.record.id);
-const keyOfBad = (entry: Partial<SyncRecord> | null) =>
-  JSON.stringify([entry?.collection, entry?.record?.id]).slice(0, 100);
+/** A cup travels with its bean, which another phone may have deleted, and a tombstone with the wipe. */
+function withCompanions(diary: Diary, records: SyncRecord[]) {
+  const wipe = records.some(({ record }) => record.deletedAt) ? lastWipe(diary) : undefined;
+  const beanIds = new Set(records.map(({ record }) => (record as Partial<Brew>).beanId));
+  const beans = [...beanIds].map((id) => find(diary, 'beans', id));
+  const sent = new Set(records.map(({ record }) => record.id));
+  const companions = [...entriesIn('wipes', [wipe]), ...entriesIn('beans', beans)];
+  return [...companions.filter(({ record }) => !sent.has(record.id)), ...records];
+}
 
-const settled = (page: Pulled) => page.complete || page.waiting === 'damaged';
+/** A diary that comes from elsewhere is not touched by this cloud's past wipes, and brings none of its own. */
+const joinCloud = () =>
+  write(({ diary }) => ({
+    own: [
+      ...liveEntriesOf(diary).map(({ collection, record }) =>
+        adjusted(collection, record, { joinedAt: now() }),
+      ),
+      ...removed(entriesIn('wipes', [lastWipe(diary)]), justAfter),
+    ],
+  }));
 
-/** What one sync pass does: pull, push, and keep the cloud whole. Passes must not overlap. */
-export async function createExchange(store: Store, db: Database, cloud: SyncStore) {
-  let bookmark = bookmarkSchema.parse(await db.readMeta(BOOKMARK_KEY));
-  /** During an audit: the records of which the cloud has been seen to hold the latest version. */
-  let confirmed: Set<string> | null = null;
-  const diary = () => store.getState().diary;
+/** A wipe covers pulled records that could not be read too, where their ids could. */
+const deleteSkipped = (keys: string[], { at }: Wipe) =>
+  write(({ diary }) => ({
+    own: keys.flatMap((key) => {
+      const [collection, id] = (parseJson(key) ?? []) as [unknown, string];
+      const record = at && tombstoneOf({ id, createdAt: at, updatedAt: at }, at);
+      const entry = readRecord({ collection, record });
+      return entry && !ownVersion(diary, entry) ? entry : [];
+    }),
+  }));
 
-  async function advance(changes: Partial<Bookmark>, records: SyncRecord[] = []) {
-    const next = { ...bookmark, ...changes };
-    const moved = JSON.stringify(next) !== JSON.stringify(bookmark);
-    await store.dispatch(merge(records, moved ? { [BOOKMARK_KEY]: next } : undefined));
-    bookmark = next;
-  }
+/** What one sync pass does: pull, push, and erase what was deleted. Passes must not overlap. */
+export async function createExchange(store: Store, db: Database, cloud: Required<SyncStore>) {
+  const bookmark = await openBookmark(store, db);
+  const { place, move } = bookmark;
+  const pull = createIntake(store, db, cloud, bookmark);
+  const wholeDiary = async () => (await store.dispatch(wholeState())).diary;
 
-  async function takeIn(page: Pulled, wipe: Wipe | undefined, seen: Set<string> | null) {
-    const skipped = new Set(bookmark.skipped);
-    let purgeDue = bookmark.purgeDue;
-    for (let start = 0; ; start += BATCH) {
-      const records: SyncRecord[] = [];
-      for (const candidate of page.records.slice(start, start + BATCH)) {
-        const entry = readRecord(candidate);
-        if (!entry) {
-          if (skipped.size < SKIPPED_KEPT) skipped.add(keyOfBad(candidate));
-          continue;
-        }
-        if (skipped.size > 0) skipped.delete(keyOfBad(entry));
-        const ours = ownVersion(diary(), entry);
-        if (!ours || !beats(ours, entry.record)) seen?.add(keyFor(entry));
-        else if (wipe && ours.deletedAt && !entry.record.deletedAt && ours.createdAt <= wipe.upTo) {
-          purgeDue = true;
-        }
-        records.push(entry);
-      }
-      if (start + BATCH < page.records.length) await advance({}, records);
-      else {
-        const auditDue = bookmark.auditDue || Boolean(page.doubt);
-        return advance({ cursor: page.until, skipped: [...skipped], purgeDue, auditDue }, records);
-      }
-    }
-  }
-
-  async function pull(wipe: Wipe | undefined): Promise<Pulled> {
-    for (;;) {
-      const startsAudit = bookmark.auditDue && !confirmed;
-      const page = await withTimeout(cloud.pull(startsAudit ? null : bookmark.cursor), CALL_TIMEOUT_MS);
-      if (page.foreign) return page;
-      const seen = startsAudit ? new Set<string>() : confirmed;
-      await takeIn(page, wipe, seen);
-      confirmed = page.doubt ? null : seen;
-      if (page.doubt || page.waiting === 'more') continue;
-      if (seen && settled(page)) {
-        await db.enqueue(entriesOf(diary()).filter((entry) => !seen.has(keyFor(entry))));
-        await advance({ auditDue: false });
-        confirmed = null;
-      }
-      return page;
-    }
+  function unclearedWipe(diary: Diary) {
+    const wipe = lastWipe(diary);
+    return wipe?.updatedAt === place().clearedWipe ? undefined : wipe;
   }
 
   async function push(): Promise<boolean> {
+    const wipe = unclearedWipe(await wholeDiary());
+    if (wipe && place().skipped.length > 0) await store.dispatch(deleteSkipped(place().skipped, wipe));
     let sent = false;
     for (let rows = await db.queuePage(); rows.length > 0; rows = await db.queuePage(rows.at(-1))) {
       const records = rows.flatMap((row) => recordIn(row) ?? []);
-      if (records.length > 0) await withTimeout(cloud.push(records), CALL_TIMEOUT_MS);
+      if (records.some(({ record }) => record.deletedAt)) await move({ eraseDue: true });
+      if (records.length > 0) await cloud.push(withCompanions(await wholeDiary(), records));
       await db.dequeue(rows);
       sent ||= records.length > 0;
     }
     return sent;
   }
 
-  async function purge(wipe: Wipe | undefined): Promise<boolean> {
-    if (!cloud.purge || !wipe || (!bookmark.purgeDue && bookmark.purgedWipeId === wipe.id)) return false;
-    await withTimeout(cloud.purge(), PURGE_TIMEOUT_MS);
-    await advance({ purgeDue: false, purgedWipeId: wipe.id });
+  /** Resolves to whether there was anything to do. */
+  async function erase(page: Pulled) {
+    // Read before the queue is, so that a wipe counts as cleared only once its tombstones have been sent.
+    const diary = await wholeDiary();
+    const wipe = unclearedWipe(diary);
+    if ((!wipe && !place().eraseDue) || (await db.queuePage()).length > 0) return false;
+    const done = await cloud.erase({
+      wipe: lastWipe(diary),
+      latest: (collection, id) => diary.records[collection].get(id),
+    });
+    const cleared = wipe && done && page.complete && { clearedWipe: wipe.updatedAt, skipped: [] };
+    await move({ eraseDue: !done, ...cleared });
     return true;
   }
 
   return {
-    bookmark: () => bookmark,
-    status: () => withTimeout(cloud.status(), CALL_TIMEOUT_MS),
-    adopt: async () => cloud.adopt && withTimeout(cloud.adopt(), CALL_TIMEOUT_MS),
+    place,
 
-    /** Resolves to the last pull. Pulling comes first, so that nothing already beaten is sent. */
-    async run(): Promise<Pulled> {
-      // Read before the queue is, so that this wipe's tombstones are sent before its purge.
-      const wipe = (await db.readMeta(WIPE_KEY)) as Wipe | undefined;
-      let page = await pull(wipe);
-      for (let round = 0; round < ROUNDS && !page.foreign; round++) {
-        const sent = await push();
-        const purged = settled(page) && (await purge(wipe));
-        if (!sent && !purged) break;
-        page = await pull(wipe);
+    async status() {
+      const status = await cloud.status();
+      if (status !== 'unavailable' && place().noAccount) await store.dispatch(joinCloud());
+      await move({ noAccount: status === 'unavailable' && place().cursor === null });
+      return status;
+    },
+
+    async adopt() {
+      await store.dispatch(joinCloud());
+      await cloud.adopt();
+    },
+
+    /** Resolves to the last pull. Pulling comes first, so that nothing already deleted is sent. */
+    async run(stalled: boolean): Promise<Pulled> {
+      let page = await pull(stalled);
+      for (let round = 0; round < ROUNDS && !page.foreign && (await push()); round++) {
+        page = await pull(stalled);
       }
-      return page;
+      return !page.foreign && (await erase(page)) ? pull(stalled) : page;
     },
   };
 }

@@ -1,17 +1,25 @@
 import type { CloudStorage } from 'react-native-cloud-storage';
-import { diaryFileName, FULL_BYTES, parseFile, type DiaryFile, type FileContent } from './icloudFile';
+import { diaryFileName, type DiaryFile } from './icloudFile';
 import { TimeoutError, withTimeout } from './time';
 
+/** The library gives up on a listing after 30 s. */
 const TIMEOUT_MS = 35_000;
+/** A read blocks until its file is downloaded. After this long it is left running, and the pass goes on. */
+const READ_MS = 3000;
+/** Each running read holds a native thread. */
+const RUNNING_READS = 24;
+/** A read may never return, so another is started after this long, and again after twice as long. */
+const RETRY_MS = 120_000;
+/** A file cut off inside a character fails to read just as one does that failed to download. */
+const REFUSALS_OF_A_TORN_FILE = 3;
 
-/** Each diary file's size and time, or null while it has none on this phone. */
-export type Listing = Map<string, string | null>;
+export type FileState = { signature: string; modifiedAt: string };
 
 /** The library's calls, each with a timeout, in terms of diary files. They lie in the container's root. */
 export function createDrive(connect: () => CloudStorage) {
   let cloud: CloudStorage | undefined;
-  const call = async <T>(job: (cloud: CloudStorage) => Promise<T>) =>
-    withTimeout(job((cloud ??= connect())), TIMEOUT_MS);
+  const start = async <T>(job: (cloud: CloudStorage) => Promise<T>) => job((cloud ??= connect()));
+  const call = <T>(job: (cloud: CloudStorage) => Promise<T>) => withTimeout(start(job), TIMEOUT_MS);
 
   /** A refusal is an answer about one file. Silence fails the pass, since later calls would hang too. */
   const attempt = <T>(job: (cloud: CloudStorage) => Promise<T>) =>
@@ -20,7 +28,32 @@ export function createDrive(connect: () => CloudStorage) {
       return null;
     });
 
-  const download = (name: string) => attempt((c) => c.triggerSync(name));
+  const refusals = new Map<string, number>();
+  const running = new Set<{ name: string; startedAt: number }>();
+  /** What reads that were left running have brought, until it is asked for. */
+  const late = new Map<string, { text: string | null; signature: string | null }>();
+
+  function mayRead(name: string) {
+    const earlier = [...running].filter((read) => read.name === name);
+    const isOverdue = earlier.every(({ startedAt }, tries) => Date.now() - startedAt > RETRY_MS * 2 ** tries);
+    return isOverdue && running.size < RUNNING_READS;
+  }
+
+  async function readToEnd(name: string): Promise<string | null> {
+    const read = { name, startedAt: Date.now() };
+    running.add(read);
+    try {
+      const text = await start((c) => c.readFile(name));
+      refusals.delete(name);
+      return text;
+    } catch (error) {
+      if ((error as { code?: string }).code !== 'ERR_READ_ERROR') return null;
+      refusals.set(name, (refusals.get(name) ?? 0) + 1);
+      return refusals.get(name)! >= REFUSALS_OF_A_TORN_FILE ? '' : null;
+    } finally {
+      running.delete(read);
+    }
+  }
 
   return {
     /** False without the native module (Expo Go), an account, or a container. */
@@ -29,27 +62,35 @@ export function createDrive(connect: () => CloudStorage) {
       return signedIn === true && (await attempt((c) => c.exists('/'))) !== null;
     },
 
-    async list(): Promise<Listing> {
-      const names = new Set(
-        (await call((c) => c.readdir('/'))).flatMap((entry) => diaryFileName(entry) ?? []),
+    list: async () =>
+      new Set((await call((c) => c.readdir('/'))).flatMap((entry) => diaryFileName(entry) ?? [])),
+
+    /** Asks iCloud for the file's newest version. Null while there is only a placeholder for it. */
+    async describe(name: string): Promise<FileState | null> {
+      await attempt((c) => c.triggerSync(name));
+      const stat = await attempt((c) => c.stat(name));
+      return (
+        stat && {
+          signature: `${stat.size} ${stat.mtimeMs}`,
+          modifiedAt: new Date(stat.mtimeMs).toISOString(),
+        }
       );
-      const described = [...names].map(async (name) => {
-        const stat = await attempt((c) => c.stat(name));
-        // A file that is not full may have grown on another phone.
-        if (!stat || stat.size < FULL_BYTES) await download(name);
-        return [name, stat && `${stat.size} ${stat.mtimeMs}`] as const;
-      });
-      return new Map(await Promise.all(described));
     },
 
-    async read(name: string): Promise<FileContent> {
-      const content = parseFile((await attempt((c) => c.readFile(name))) ?? '');
-      if (content === 'undownloaded' || content === 'torn') await download(name);
-      return content;
+    /** Null while the text is not to be had. A slow read is used later only for the same `signature`. */
+    async read(name: string, signature: string | null = null): Promise<string | null> {
+      const kept = late.get(name);
+      late.delete(name);
+      if (signature && kept?.signature === signature) return kept.text;
+      if (!mayRead(name)) return null;
+      const reading = readToEnd(name);
+      return withTimeout(reading, READ_MS).catch(() => {
+        void reading.then((text) => late.set(name, { text, signature }));
+        return null;
+      });
     },
 
     write: (name: string, file: DiaryFile) => call((c) => c.writeFile(name, JSON.stringify(file))),
-    remove: (name: string) => call((c) => c.unlink(name)),
   };
 }
 

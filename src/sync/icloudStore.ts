@@ -1,11 +1,13 @@
 import type { CloudStorage } from 'react-native-cloud-storage';
 import type { Database } from '../store/database';
 import { createTurns } from '../store/turns';
-import { createDrive, type Listing } from './icloudDrive';
-import { doubt, withLedger, type Ledger } from './icloudLedger';
-import { readChanges } from './icloudRead';
-import { append, purge } from './icloudWrite';
-import type { SyncStore } from './SyncStore';
+import { createDrive } from './icloudDrive';
+import { erase } from './icloudErase';
+import { parseFile } from './icloudFile';
+import { createTextIndex, doubt, isListingInDoubt, withLedger, type Ledger } from './icloudLedger';
+import { readChanges, type Listing } from './icloudRead';
+import { append } from './icloudWrite';
+import type { Pulled, SyncStore } from './SyncStore';
 import { pause } from './time';
 
 /** iCloud can report no account for a moment after launch. */
@@ -21,32 +23,55 @@ type Phone = {
 
 export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): Required<SyncStore> {
   const drive = createDrive(connect);
+  const index = createTextIndex(db);
   // A call that the engine gave up on may still be running.
   const inTurn = createTurns();
-  const withListing = <T>(job: (ledger: Ledger, listing: Listing) => Promise<T>) =>
-    inTurn(async () => withLedger(db, await deviceId(), async (ledger) => job(ledger, await drive.list())));
+  const withNames = <T>(job: (ledger: Ledger, names: Set<string>) => Promise<T>) =>
+    inTurn(async () => {
+      const names = await drive.list();
+      return withLedger(db, await deviceId(), (ledger) => job(ledger, names));
+    });
 
   const replacedBy = new Map<string, string[]>();
 
-  /** No file this install knew is there, nor one that replaced it after Delete all data. */
-  async function isForeign(ledger: Ledger, listing: Listing): Promise<boolean> {
+  /** No file this install knew is there, nor one that replaced it. */
+  async function isForeign(ledger: Ledger, names: Set<string>): Promise<boolean> {
     const known = Object.keys(ledger.files);
-    if (known.length === 0 || known.some((name) => listing.has(name))) return false;
-    for (const name of listing.keys()) {
-      if (!replacedBy.has(name)) {
-        const file = await drive.read(name);
+    if (known.length === 0 || known.some((name) => names.has(name))) return false;
+    const unseen = [...names].filter((name) => !replacedBy.has(name));
+    await Promise.all(
+      unseen.map(async (name) => {
+        const file = parseFile((await drive.read(name)) ?? '');
         if (typeof file !== 'string') replacedBy.set(name, file.replaces ?? []);
-      }
-      if (replacedBy.get(name)?.some((replaced) => replaced in ledger.files)) return false;
-    }
-    return true;
+      }),
+    );
+    return ![...names].some((name) => replacedBy.get(name)?.some((replaced) => replaced in ledger.files));
   }
 
-  const writing = (job: (ledger: Ledger, listing: Listing) => Promise<void>) =>
-    withListing(async (ledger, listing) => {
-      if (await isForeign(ledger, listing)) throw new Error('The iCloud account has changed');
-      await job(ledger, listing);
+  const writing = <T>(job: (ledger: Ledger) => Promise<T>) =>
+    withNames(async (ledger, names) => {
+      if (await isForeign(ledger, names)) throw new Error('The iCloud account has changed');
+      return job(ledger);
     });
+
+  /** Kept while there is more to read, so that a long round of pulls describes each file once. */
+  let unfinished: Listing | undefined;
+
+  async function pull(ledger: Ledger, names: Set<string>, since: string | null): Promise<Pulled> {
+    const earlier = unfinished;
+    unfinished = undefined;
+    const listingInDoubt = isListingInDoubt(ledger, names);
+    if (await isForeign(ledger, names)) {
+      const waiting = listingInDoubt ? 'listing' : undefined;
+      return { records: [], until: since ?? ledger.clock, complete: false, foreign: true, waiting };
+    }
+    const describe = async (name: string) =>
+      [name, earlier?.has(name) ? earlier.get(name)! : await drive.describe(name)] as const;
+    const listing: Listing = new Map(await Promise.all([...names].map(describe)));
+    const page = await readChanges({ drive, index, ledger, listing, listingInDoubt }, since);
+    if (page.waiting === 'more') unfinished = listing;
+    return page;
+  }
 
   let justLaunched = true;
 
@@ -57,16 +82,11 @@ export function createICloudStore({ connect, db, deviceId, isOnline }: Phone): R
       if (!(await drive.isAvailable())) return 'unavailable';
       return (await isOnline()) ? 'available' : 'offline';
     },
-    pull: (since) =>
-      withListing(async (ledger, listing) =>
-        (await isForeign(ledger, listing))
-          ? { records: [], until: since ?? ledger.clock, complete: false, foreign: true }
-          : readChanges(drive, ledger, listing, since),
-      ),
+    pull: (since) => withNames((ledger, names) => pull(ledger, names, since)),
     push: (records) => writing((ledger) => append(drive, ledger, records)),
-    purge: () => writing((ledger, listing) => purge(drive, ledger, listing)),
+    erase: (deletions) => writing((ledger) => erase(drive, index, ledger, deletions)),
     adopt: () =>
-      withListing(async (ledger) => {
+      withNames(async (ledger) => {
         ledger.files = {};
         doubt(ledger);
       }),

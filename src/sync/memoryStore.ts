@@ -1,9 +1,11 @@
-import { nextStamp } from '../domain/merge';
-import type { SyncRecord } from '../domain/records';
+import { beats, nextStamp } from '../domain/merge';
+import { readRecord, type SyncRecord } from '../domain/records';
+import { parseJson } from '../store/json';
 import type { SyncStore } from './SyncStore';
 import { pause } from './time';
 
-type MemoryCloud = { reachedAt: string; json: string }[];
+/** One version of each record, in the order of arrival. */
+type MemoryCloud = { key: string; reachedAt: string; json: string }[];
 
 const EPOCH = new Date(0).toISOString();
 
@@ -26,13 +28,22 @@ export function createMemoryStore(cloud: MemoryCloud = []) {
     status,
     async pull(since) {
       await reach();
-      const batches = cloud.filter(({ reachedAt }) => since === null || reachedAt > since);
-      const records = batches.flatMap(({ json }) => JSON.parse(json) as SyncRecord[]);
+      const changed = cloud.filter(({ reachedAt }) => since === null || reachedAt > since);
+      const records = changed.map(({ json }) => JSON.parse(json) as SyncRecord);
       return { records, until: latest(), complete: true };
     },
     async push(records) {
       await reach();
-      cloud.push({ reachedAt: nextStamp(latest()), json: JSON.stringify(records) });
+      const reachedAt = nextStamp(latest());
+      const rows = new Map(cloud.splice(0).map((row) => [row.key, row]));
+      for (const entry of records) {
+        const key = JSON.stringify([entry?.collection, entry?.record?.id]);
+        const stored = readRecord(parseJson(rows.get(key)?.json));
+        if (stored && beats(stored.record, entry.record)) continue;
+        rows.delete(key);
+        rows.set(key, { key, reachedAt, json: JSON.stringify(entry) });
+      }
+      rows.forEach((row) => cloud.push(row));
     },
   };
   return { ...store, switches };

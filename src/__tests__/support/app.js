@@ -18,7 +18,7 @@ export async function launch(initialUrl = '/') {
   app = renderRouter('./app', { initialUrl });
   await wait();
   // Without an account, iCloud is asked twice.
-  if (screen.queryByText('Restoring from iCloud') && !jest.requireActual('./iphone').iphone.drive)
+  if (screen.queryByText('Checking for iCloud') && !jest.requireActual('./iphone').iphone.drive)
     await wait(1100);
 }
 

@@ -1,17 +1,23 @@
-// react-native-cloud-storage's public API over a simulated iCloud Drive, with the faults of the real one.
+// react-native-cloud-storage's public API, as it is from 3.1.1, over a simulated iCloud Drive.
 
 const failure = (code) => Object.assign(new Error(code), { code });
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+const QUERY_TIMEOUT_MS = 30_000;
 
 export const createAccount = () => ({ files: new Map(), version: 0 });
 
 /**
- * One phone's view of an account. Nothing moves between them until `deliver`, unless it is `prompt`.
- * A file that is listed but not downloaded is a `.NAME.icloud` placeholder or, when `dataless`, an empty file.
+ * One phone's view of an account. Nothing moves between them until `deliver`; a `prompt` drive delivers
+ * whenever it is asked to list, fetch or write. A file is downloaded only once it has been asked for, and a
+ * read blocks until then. With `placeholders`, a file that was never downloaded has no size or time, and one
+ * that was stays out of date until it is asked for again.
  */
-export function createPhoneDrive(account, { prompt = true, dataless = false } = {}) {
+export function createPhoneDrive(account, { prompt = true, placeholders = false } = {}) {
   const local = new Map();
   const unlinked = new Set();
   const wanted = new Set();
+  let blockedReads = [];
   const drive = {
     account,
     prompt,
@@ -19,6 +25,10 @@ export function createPhoneDrive(account, { prompt = true, dataless = false } = 
     signedIn: true,
     container: true,
     online: true,
+    /** How long the metadata query behind a listing takes. */
+    listingMs: 0,
+    /** Names of the files that never finish downloading. */
+    stuck: new Set(),
     /** By method name: an error code, 'hang', or a function that runs in place of the call. */
     faults: {},
     calls: [],
@@ -34,8 +44,8 @@ export function createPhoneDrive(account, { prompt = true, dataless = false } = 
       for (const [name, file] of [...local].filter(chance)) {
         if (!file.unsent) {
           if (!files.has(name)) local.delete(name);
-        } else if (file.version && !files.has(name) && !chance()) {
-          // An edit that meets a deletion can go either way.
+        } else if (file.version !== files.get(name)?.version && !chance()) {
+          // A write that meets another phone's write or deletion can go either way.
           local.delete(name);
         } else {
           Object.assign(file, { unsent: false, version: ++drive.account.version });
@@ -45,11 +55,19 @@ export function createPhoneDrive(account, { prompt = true, dataless = false } = 
       for (const [name, file] of [...files].filter(chance)) {
         const here = local.get(name);
         if (unlinked.has(name) || here?.unsent) continue;
-        local.set(name, {
-          ...file,
-          downloaded: drive.prompt || wanted.has(name) || here?.downloaded === true,
-        });
+        const downloaded = !drive.stuck.has(name) && wanted.delete(name);
+        const staysAsItIs = here?.downloaded && (placeholders || here.version === file.version);
+        if (downloaded || !staysAsItIs) local.set(name, { ...file, downloaded });
       }
+      const waking = blockedReads;
+      blockedReads = [];
+      for (const wake of waking) wake();
+    },
+
+    /** iOS frees space by dropping the content of files that iCloud holds. */
+    evict() {
+      wanted.clear();
+      for (const file of local.values()) file.downloaded = Boolean(file.unsent);
     },
 
     switchAccount(next) {
@@ -59,33 +77,51 @@ export function createPhoneDrive(account, { prompt = true, dataless = false } = 
     },
   };
 
-  const visible = (name) => local.has(name) && (local.get(name).downloaded || dataless);
-  const fileAt = (name) => {
-    if (!visible(name)) throw failure('ERR_FILE_NOT_FOUND');
+  const deliverIfPrompt = () => drive.prompt && drive.deliver();
+
+  function fileAt(name) {
+    if (!local.has(name)) throw failure('ERR_FILE_NOT_FOUND');
     return local.get(name);
-  };
+  }
+
+  function fetch(name) {
+    fileAt(name);
+    wanted.add(name);
+    deliverIfPrompt();
+  }
 
   const methods = {
     isCloudAvailable: () => drive.signedIn,
-    exists: (path) => path === '/' || visible(path),
-    readdir: () => [
-      'Documents',
-      ...[...local.keys()].map((name) => (visible(name) ? name : `.${name}.icloud`)),
-    ],
-    readFile: (name) => (fileAt(name).downloaded ? fileAt(name).text : ''),
-    stat: (name) => ({ size: Buffer.byteLength(fileAt(name).text), mtimeMs: fileAt(name).mtimeMs }),
-    triggerSync(name) {
-      if (!local.has(name)) throw failure('ERR_FILE_NOT_DOWNLOADABLE');
-      wanted.add(name);
+    exists: (path) => path === '/' || local.has(path),
+    async readdir() {
+      const ms = drive.online ? drive.listingMs : Infinity;
+      if (ms > 0) await pause(Math.min(ms, QUERY_TIMEOUT_MS));
+      if (ms > QUERY_TIMEOUT_MS) throw failure('ERR_NETWORK_ERROR');
+      deliverIfPrompt();
+      return ['Documents', ...local.keys()];
     },
+    async readFile(name) {
+      if (!fileAt(name).downloaded) fetch(name);
+      while (!fileAt(name).downloaded) await new Promise((wake) => blockedReads.push(wake));
+      if (fileAt(name).notUtf8) throw failure('ERR_READ_ERROR');
+      return fileAt(name).text;
+    },
+    stat(name) {
+      const { text, mtimeMs, downloaded } = fileAt(name);
+      if (placeholders && !downloaded) throw failure('ERR_STAT_ERROR');
+      return { size: Buffer.byteLength(text), mtimeMs };
+    },
+    triggerSync: fetch,
     writeFile(name, text) {
       const mtimeMs = Math.floor(Date.now() / 1000) * 1000;
       local.set(name, { text, mtimeMs, downloaded: true, unsent: true, version: local.get(name)?.version });
+      deliverIfPrompt();
     },
     unlink(name) {
-      if (!visible(name)) throw failure('ERR_DELETE_ERROR');
+      fileAt(name);
       local.delete(name);
       unlinked.add(name);
+      deliverIfPrompt();
     },
   };
 
@@ -100,10 +136,7 @@ export function createPhoneDrive(account, { prompt = true, dataless = false } = 
       if (method !== 'isCloudAvailable' && !(drive.signedIn && drive.container)) {
         throw failure('ERR_DIRECTORY_NOT_FOUND');
       }
-      if (drive.prompt) drive.deliver();
-      const result = run(...args);
-      if (drive.prompt) drive.deliver();
-      return result;
+      return run(...args);
     };
   }
   return drive;
@@ -114,7 +147,7 @@ export const textIn = (account) => [...account.files.values()].map(({ text }) =>
 export const recordsIn = (account) =>
   [...account.files.values()].flatMap(({ text }) => JSON.parse(text).records);
 
-export function putFile(account, name, content) {
+export function putFile(account, name, content, traits) {
   const text = typeof content === 'string' ? content : JSON.stringify(content);
-  account.files.set(name, { text, mtimeMs: 1000, version: ++account.version });
+  account.files.set(name, { text, mtimeMs: 1000, version: ++account.version, ...traits });
 }

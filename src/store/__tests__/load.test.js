@@ -7,10 +7,10 @@ import { openDatabase } from '../database';
 import { cupsOfBean, findCup, ownVersion } from '../diary';
 import { DRAFTS_KEY } from '../drafts';
 import { intactRecords } from '../historyPage';
-import { loadFirstScreen, loadRest } from '../load';
+import { loadFirstScreen, loadWholeDiary } from '../load';
 import { saveBrew } from '../saveCommands';
 import { createStore } from '../state';
-import { commit } from '../write';
+import { writeEarly } from '../write';
 
 async function opened(records, meta) {
   const db = await openDatabase('diary.db');
@@ -32,13 +32,13 @@ test('a page read before a write cannot undo it', async () => {
   const pagesRead = new Promise((resolve) => {
     faults.historyGate = { then: (deliver) => resolve((deliverPages = deliver)) };
   });
-  const loading = store.dispatch(loadRest());
+  const loading = store.dispatch(loadWholeDiary());
   await pagesRead;
   expect(cupsOfBean(diary(), bag.id)).toHaveLength(20);
 
   await store.dispatch(saveBrew({ overall: 5, gearIds: [] }, findCup(diary(), edited.id)));
-  await store.dispatch(commit(() => [deletion(deleted)]));
-  await store.dispatch(commit(() => entries(cupsOf(1))));
+  await store.dispatch(writeEarly(() => [deletion(deleted)]));
+  await store.dispatch(writeEarly(() => entries(cupsOf(1))));
   const untouched = findCup(diary(), cups[20].id);
   deliverPages();
   await loading;
@@ -61,7 +61,7 @@ test('damage anywhere in a long history costs only the damaged rows', async () =
     [cups[2999].links[0], JSON.stringify({ ...cups[2999].links[0].record, equipmentId: 7 })],
   ];
   for (const [{ id }, body] of damage) query('UPDATE records SET body = ? WHERE id = ?', [body, id]);
-  await store.dispatch(loadRest());
+  await store.dispatch(loadWholeDiary());
 
   const { diary, runtime } = store.getState();
   expect(
@@ -80,7 +80,7 @@ test('damage anywhere in a long history costs only the damaged rows', async () =
 test('a sound row in another spelling is still read', async () => {
   const [cup] = entries([brew(bag, { brewedAt: '2027-01-06T09:00:00+09:00', grind: undefined })]);
   const store = await opened([cup]);
-  await store.dispatch(loadRest());
+  await store.dispatch(loadWholeDiary());
   expect(ownVersion(store.getState().diary, cup)).toMatchObject({
     brewedAt: '2027-01-06T00:00:00.000Z',
     grind: null,

@@ -35,9 +35,10 @@ async function drain({ store, deliver }, since) {
   const records = [];
   for (let page = { until: since }; ;) {
     deliver();
-    page = await store.pull(page.until);
+    page = await finish(store.pull(page.until));
     records.push(...page.records);
     if (page.complete) return { records, until: page.until };
+    await jest.advanceTimersByTimeAsync(5000);
   }
 }
 
@@ -46,8 +47,8 @@ beforeEach(() => jest.useFakeTimers());
 describe.each([
   ['the stand-in', memory],
   ['iCloud', iCloud()],
-  ['iCloud with late listings and placeholders', iCloud({ prompt: false })],
-  ['iCloud with empty undownloaded files', iCloud({ prompt: false, dataless: true })],
+  ['iCloud with late listings and reads that block', iCloud({ prompt: false })],
+  ['iCloud with late listings and placeholders', iCloud({ prompt: false, placeholders: true })],
 ])('%s', (_, createCloud) => {
   let a, b;
   beforeEach(async () => {
@@ -55,12 +56,8 @@ describe.each([
     [a, b] = [await join(), await join()];
   });
 
-  test('starts empty and complete', async () => {
-    expect(await a.store.pull(null)).toMatchObject({
-      records: [],
-      complete: true,
-      until: expect.any(String),
-    });
+  test('starts empty', async () => {
+    expect(await drain(a, null)).toEqual({ records: [], until: expect.any(String) });
   });
 
   test('gives every phone what one pushed, unknown fields included', async () => {

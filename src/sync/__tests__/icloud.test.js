@@ -1,7 +1,9 @@
-import { createAccount, putFile, recordsIn, textIn } from '../../__tests__/support/fakeICloud';
+import { createAccount, putFile, recordsIn } from '../../__tests__/support/fakeICloud';
 import { bean, entries } from '../../__tests__/support/records';
 import { deleteAll } from '../../store/deleteCommands';
-import { createPhone, finish } from './phone';
+import { createPhone, finish, syncAll, wait } from './phone';
+
+const LISTING_CATCHES_UP = 11 * 60_000;
 
 let account, phone;
 
@@ -16,7 +18,8 @@ beforeEach(async () => {
   jest.useFakeTimers();
   account = createAccount();
   phone = await createPhone({ account });
-  await addAndSync(phone, 'First', { flavourNotes: 'secret' });
+  await addAndSync(phone, 'First');
+  await syncAll(phone);
 });
 
 test('an install keeps to its own file across launches, and starts another at about 256 KB', async () => {
@@ -73,13 +76,12 @@ test('without a container iCloud is unavailable, not failing', async () => {
   expect(phone.report().syncState).toBe('unavailable');
 });
 
-test('a torn file is waiting, is left alone, and what it held is sent again', async () => {
+test('a torn file is reported and left alone, and what it held is sent again', async () => {
   const [name] = account.files.keys();
   putFile(account, name, '{"format":1,"rec');
   const fresh = await createPhone({ account });
-  await jest.advanceTimersByTimeAsync(10_000);
   await fresh.sync();
-  expect(fresh.report()).toMatchObject({ restoring: true, syncState: 'syncing', damaged: true });
+  expect(fresh.report()).toMatchObject({ restoring: false, missingFiles: 1 });
   await phone.sync();
   await fresh.sync();
   expect([fresh.beanNames(), account.files.get(name).text]).toEqual([['First'], '{"format":1,"rec']);
@@ -124,6 +126,8 @@ test('on another account nothing is read or sent until the user agrees', async (
   await addAndSync(await createPhone({ account: other }), 'Theirs');
   phone.drive.switchAccount(other);
   await addAndSync(phone, 'Second');
+  await wait(LISTING_CATCHES_UP);
+  await phone.sync();
   expect([phone.report().paused, phone.beanNames(), namesIn(other)]).toEqual([
     true,
     ['First', 'Second'],
@@ -141,28 +145,24 @@ test('a paused sync resumes when its files are back', async () => {
   expect([phone.report().paused, namesIn(account)]).toEqual([false, ['First', 'Second']]);
 });
 
-test('Delete all data takes the notes out of iCloud, and clears another phone without a question', async () => {
-  const other = await createPhone({ account });
-  await addAndSync(other, 'Other', { flavourNotes: 'secret' });
-  await phone.sync();
+test('an uploaded diary neither suffers the other account’s wipe, nor brings its own', async () => {
+  const other = createAccount();
+  const theirs = await createPhone({ account: other });
   await phone.run(deleteAll());
-  await addAndSync(other, 'Unseen');
-  await phone.sync();
-  expect(textIn(account)).not.toContain('secret');
-  await other.sync();
-  expect([other.report().paused, other.beanNames()]).toEqual([false, ['Unseen']]);
-  expect(textIn(account)).not.toContain('secret');
-});
-
-test('deleted notes that reach iCloud late are removed too', async () => {
-  const [{ collection, record }] = recordsIn(account);
-  const updatedAt = new Date().toISOString();
-  await phone.run(deleteAll());
-  await phone.sync();
-  putFile(account, 'diary-late.json', {
-    format: 1,
-    records: [{ collection, record: { ...record, updatedAt } }],
-  });
-  await phone.sync();
-  expect([textIn(account).includes('secret'), phone.beanNames()]).toEqual([false, []]);
+  await wait(1000);
+  await addAndSync(phone, 'Mine');
+  await wait(1000);
+  await theirs.run(deleteAll());
+  await wait(1000);
+  await addAndSync(theirs, 'Theirs');
+  await wait(1000);
+  const third = await createPhone({ account: createAccount() });
+  await third.run(deleteAll());
+  await third.sync();
+  for (const mover of [phone, third]) {
+    mover.drive.switchAccount(other);
+    await finish(mover.engine.uploadHere());
+  }
+  await syncAll(phone, theirs, third);
+  expect([phone, theirs].map((one) => one.beanNames())).toEqual(Array(2).fill(['Mine', 'Theirs']));
 });

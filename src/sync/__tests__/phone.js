@@ -1,15 +1,20 @@
 // A phone without screens: the real database, store, engine and iCloud store.
 import { randomUUID } from 'node:crypto';
 import { createPhoneDrive } from '../../__tests__/support/fakeICloud';
-import { bean } from '../../__tests__/support/records';
+import { bean, brew, entries } from '../../__tests__/support/records';
 import { disk, putOnDisk, query } from '../../__tests__/support/sqlite';
 import { openDatabase } from '../../store/database';
-import { liveIn } from '../../store/diary';
-import { loadFirstScreen, loadRest } from '../../store/load';
-import { saveBean } from '../../store/saveCommands';
+import { findCup, lastWipe, liveIn } from '../../store/diary';
+import { loadFirstScreen, loadWholeDiary } from '../../store/load';
+import { saveBean, saveBrew } from '../../store/saveCommands';
 import { createStore } from '../../store/state';
+import { writeEarly } from '../../store/write';
 import { createEngine } from '../engine';
 import { createICloudStore } from '../icloudStore';
+
+export const DAY = 86_400_000;
+
+export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 
 /** Lets fake time run until the promise has settled. */
 export async function finish(promise) {
@@ -19,6 +24,14 @@ export async function finish(promise) {
   await jest.advanceTimersByTimeAsync(0);
   while (!done) await jest.advanceTimersToNextTimerAsync();
   return promise;
+}
+
+/** Syncs the phones in turn, over a few minutes, until each has heard the others out. */
+export async function syncAll(...phones) {
+  for (let round = 0; round < 3; round++) {
+    for (const phone of phones) await phone.sync();
+    await wait(61_000);
+  }
 }
 
 export const contentOf = ({ record: { id, createdAt, updatedAt, deletedAt, ...content } }) => content;
@@ -45,20 +58,39 @@ export async function createPhone({
   const phone = {
     file,
     device,
+    /** How far its clock is ahead. */
+    skew: 0,
     drive: account && createPhoneDrive(account, driveOptions),
     async launch() {
       const through = wrap?.(phone) ?? ((io) => io);
       const db = through(await openDatabase(file));
       const store = createStore(db);
       await store.dispatch(loadFirstScreen());
-      await store.dispatch(loadRest());
+      await store.dispatch(loadWholeDiary());
       const syncStore = cloud ?? iCloudOn(phone.drive, db, device, through(phone.drive.api));
-      Object.assign(phone, { store, engine: await createEngine(store, db, syncStore) });
+      Object.assign(phone, { store, cloud: syncStore, engine: await createEngine(store, db, syncStore) });
     },
-    sync: () => finish(phone.engine.sync()),
+    async onItsClock(job) {
+      const { skew } = phone;
+      jest.setSystemTime(Date.now() + skew);
+      try {
+        return await job();
+      } finally {
+        jest.setSystemTime(Date.now() - skew);
+      }
+    },
+    sync: () => phone.onItsClock(() => finish(phone.engine.sync())),
+    diary: () => phone.store.getState().diary,
+    cup: (id) => findCup(phone.diary(), id),
+    isCleared: () => lastWipe(phone.diary()).updatedAt === phone.report().clearedWipe,
+    /** All that its database holds. */
+    text: () => query('SELECT group_concat(body) AS text FROM records', [], file)[0].text,
+    /** Saves built records, with the old stamps that they have. */
+    add: (...built) => phone.run(writeEarly(() => entries(built))),
+    logCup: (bag, notes) => phone.run(saveBrew({ ...contentOf(brew(bag, { notes })), gearIds: [] })),
     run: (command) => phone.store.dispatch(command),
     report: () => phone.store.getState().sync,
-    all: (collection) => liveIn(phone.store.getState().diary.records[collection]),
+    all: (collection) => liveIn(phone.diary().records[collection]),
     beanNames: () =>
       phone
         .all('beans')

@@ -1,12 +1,13 @@
 // Three phones and a clone, on an iCloud that delivers late and out of order.
 // SYNC_SEEDS=10000 runs more seeds, and SYNC_FIRST_SEED starts elsewhere.
-import { createAccount, recordsIn } from '../../__tests__/support/fakeICloud';
+import { createAccount } from '../../__tests__/support/fakeICloud';
 import { bean, brew, gear, recipe } from '../../__tests__/support/records';
 import { query, resetDisk } from '../../__tests__/support/sqlite';
 import { deleteAll, deleteBean, deleteBrew, deleteGear, deleteRecipe } from '../../store/deleteCommands';
-import { entriesOf } from '../../store/diary';
+import { entriesOf, lastWipe } from '../../store/diary';
 import { amend, saveBean, saveBrew, saveGear, saveRecipe } from '../../store/saveCommands';
-import { contentOf, createPhone, finish } from './phone';
+import { contentOf, createPhone, DAY, finish } from './phone';
+import { createLog } from './promises';
 
 let mockRandom;
 jest.mock('expo-crypto', () => ({ randomUUID: () => `${mockRandom()}${mockRandom()}`.replaceAll('.', '') }));
@@ -15,7 +16,6 @@ const SEEDS = Number(process.env.SYNC_SEEDS ?? 200);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS_PER_TEST = 50;
 const STEPS = 70;
-const DAY = 86_400_000;
 
 function generator(seed) {
   let state = Math.imul(seed, 0x9e3779b1);
@@ -28,8 +28,17 @@ function generator(seed) {
 
 // The merge rule stated again, as one sort key, so that the app is not its own judge.
 const rank = (record) =>
-  `${record.updatedAt} ${record.deletedAt ? 1 : 0} ${JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)))}`;
+  record.deletedAt
+    ? `${record.updatedAt} 1 ${record.id}`
+    : `${record.updatedAt} 0 ${JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)))}`;
 const listed = (records) => records.map(rank).sort();
+
+const shownOn = (phone) =>
+  new Map(
+    ['beans', 'brews', 'recipes', 'equipment'].flatMap((collection) =>
+      phone.all(collection).map((record) => [record.id, { collection, record }]),
+    ),
+  );
 
 async function simulate(seed) {
   const random = (mockRandom = generator(seed));
@@ -37,7 +46,9 @@ async function simulate(seed) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const account = createAccount();
   const winners = new Map();
-  const wiped = new Set();
+  const log = createLog();
+  const trueClocks = chance(0.6);
+  let uploadedElsewhere = false;
   let time = Date.UTC(2027, 0, 1);
 
   /** Notes each saved record. When a phone's `callsLeft` run out, the app is killed, before or after that call. */
@@ -51,7 +62,7 @@ async function simulate(seed) {
         killed = --phone.callsLeft < 0;
         if (killed && chance(0.5)) throw new Error('killed');
         const result = await call(...args);
-        for (const { record } of name === 'write' && args[1] ? args[0] : []) {
+        for (const { record } of name === 'write' ? args[1] : []) {
           if (!winners.has(record.id) || rank(record) > rank(winners.get(record.id)))
             winners.set(record.id, record);
         }
@@ -62,12 +73,21 @@ async function simulate(seed) {
       Object.fromEntries(Object.entries(io).map(([name, call]) => [name, intercept(name, call)]));
   };
   const join = async (backupOf) =>
-    Object.assign(await createPhone({ account, backupOf, wrap, prompt: false, dataless: chance(0.5) }), {
-      skew: pick([0, 0, 3, -60_000, DAY, -3 * DAY]),
+    Object.assign(await createPhone({ account, backupOf, wrap, prompt: false, placeholders: chance(0.5) }), {
+      skew: trueClocks ? 0 : pick([0, 0, 3, -30_000, DAY, -3 * DAY, 1500 * DAY]),
     });
   const phones = [await join(), await join(), await join()];
 
-  const notes = () => `note ${random()}`.padEnd(chance(0.15) ? 10_000 : 0, '커');
+  let words = 0;
+  const notes = () => `word${++words}x`.padEnd(chance(0.15) ? 10_000 : 0, '커');
+  const run = (phone, command, isWipe = false) =>
+    phone.onItsClock(async () => {
+      const before = shownOn(phone);
+      const wipeStamp = () => lastWipe(phone.diary())?.updatedAt;
+      const seenWipe = wipeStamp();
+      await phone.run(command);
+      log.noteCommand(before, shownOn(phone), { isWipe, seenWipe, wipeStamp: wipeStamp() });
+    });
   const someGear = (phone) =>
     phone
       .all('equipment')
@@ -75,7 +95,7 @@ async function simulate(seed) {
       .map(({ id }) => id);
   const withOne = (collection, command) => (phone) => {
     const record = pick(phone.all(collection));
-    return record && phone.run(command(record, phone));
+    return record && run(phone, command(record, phone));
   };
   const addBrew = withOne('beans', (bag, phone) => {
     const content = contentOf(brew(bag, { brewedAt: new Date(time).toISOString(), notes: notes() }));
@@ -87,29 +107,30 @@ async function simulate(seed) {
   });
 
   const ACTIONS = [
-    [5, (phone) => phone.run(saveBean(contentOf(bean('Bag', { flavourNotes: notes() }))))],
-    [2, (phone) => phone.run(saveGear(contentOf(gear('Mill', 'grinder'))))],
-    [2, (phone) => phone.run(saveRecipe({ ...contentOf(recipe('Daily')), gearIds: someGear(phone) }, {}))],
+    [5, (phone) => run(phone, saveBean(contentOf(bean('Bag', { flavourNotes: notes() }))))],
+    [2, (phone) => run(phone, saveGear(contentOf(gear('Mill', 'grinder', { suitsNotes: notes() }))))],
+    [
+      2,
+      (phone) => {
+        const content = { ...contentOf(recipe('Daily', { steps: notes() })), gearIds: someGear(phone) };
+        return run(phone, saveRecipe(content, { brewId: pick(phone.all('brews'))?.id }));
+      },
+    ],
     [8, addBrew],
     [6, withOne('beans', (bag) => amend('beans', bag, { flavourNotes: notes() }))],
     [
       4,
       (phone) => {
         const cup = pick(phone.store.getState().diary.timeline);
-        return cup && phone.run(saveBrew({ notes: notes(), gearIds: someGear(phone) }, cup));
+        return cup && run(phone, saveBrew({ notes: notes(), gearIds: someGear(phone) }, cup));
       },
     ],
-    [1, withOne('beans', ({ id }) => deleteBean(id))],
-    [1, withOne('brews', ({ id }) => deleteBrew(id))],
+    [2, withOne('beans', ({ id }) => deleteBean(id))],
+    [2, withOne('brews', ({ id }) => deleteBrew(id))],
     [1, withOne('recipes', ({ id }) => deleteRecipe(id))],
     [1, withOne('equipment', ({ id }) => deleteGear(id))],
-    [
-      1,
-      async (phone) => {
-        await phone.run(deleteAll());
-        for (const { record } of entriesOf(phone.store.getState().diary)) wiped.add(rank(record));
-      },
-    ],
+    [1, (phone) => run(phone, deleteAll(), true)],
+    [1, (phone) => phone.drive.evict()],
     [24, (phone) => phone.sync()],
     [22, (phone) => phone.drive.deliver(() => chance(0.75))],
     [2, (phone) => (Object.assign(phone, { backAt: time + 7 * DAY }).drive.online = false)],
@@ -129,10 +150,11 @@ async function simulate(seed) {
           'hang',
           'ERR_WRITE_ERROR',
           'ERR_READ_ERROR',
+          'ERR_NETWORK_ERROR',
           async (call) => Promise.reject(call()),
         ]);
         phone.drive.faults = {
-          [pick(['writeFile', 'writeFile', 'readFile', 'readdir', 'stat', 'unlink'])]: fault,
+          [pick(['writeFile', 'writeFile', 'readFile', 'readdir', 'stat', 'triggerSync'])]: fault,
         };
         await phone.sync();
         phone.drive.faults = {};
@@ -150,28 +172,33 @@ async function simulate(seed) {
   ].flatMap(([weight, action]) => Array(weight).fill(action));
 
   async function on(phone, action) {
-    jest.setSystemTime(time + phone.skew);
+    jest.setSystemTime(time);
     if (time >= phone.backAt) phone.drive.online = true;
     await action(phone);
+    time = Math.max(time, Date.now());
   }
 
   for (let step = 0; step < STEPS; step++) {
-    time += pick([0, 1, 1000, 3_600_000]);
+    time += pick([trueClocks ? 100 : 0, 100, 1000, 3_600_000]);
     await on(pick(phones), pick(ACTIONS));
   }
 
   time += 8 * DAY;
   const busy = ({ report, queued }) => report().syncState !== 'idle' || queued() > 0;
   for (let round = 0, calm = 0; calm < 2; round++) {
-    if (round === 20) throw new Error('The phones never settled');
+    if (round === 30) throw new Error('The phones never settled');
     if (round === 2) phones.push(await join());
+    time += 240_000;
     const { version } = account;
     for (const phone of phones) {
       await on(phone, async ({ drive, sync, report, engine }) => {
         drive.deliver();
         await sync();
         // A clone whose only file never left the old phone has to ask.
-        if (report().paused && round >= 4) await finish(engine.uploadHere());
+        if (report().paused && round >= 4) {
+          uploadedElsewhere = true;
+          await finish(engine.uploadHere());
+        }
         drive.deliver();
       });
     }
@@ -184,10 +211,7 @@ async function simulate(seed) {
     const rows = query(`SELECT body FROM records WHERE collection != 'meta'`, [], file);
     expect(listed(rows.map(({ body }) => JSON.parse(body)))).toEqual(expected);
   }
-  const leftovers = recordsIn(account).filter(
-    ({ record }) => !record.deletedAt && wiped.has(rank(winners.get(record.id))),
-  );
-  expect(leftovers).toEqual([]);
+  log.check(shownOn(phones[0]), { account, phones, trueClocks, uploadedElsewhere });
 }
 
 const batches = Array.from(
@@ -195,7 +219,7 @@ const batches = Array.from(
   (_, n) => FIRST_SEED + n * SEEDS_PER_TEST,
 );
 
-test.each(batches)('phones converge and lose nothing, from seed %d', async (first) => {
+test.each(batches)('phones converge and keep their promises, from seed %d', async (first) => {
   jest.useFakeTimers();
   for (let seed = first; seed < Math.min(first + SEEDS_PER_TEST, FIRST_SEED + SEEDS); seed++) {
     await simulate(seed).catch((error) => {

@@ -1,0 +1,203 @@
+// Deleted text and iCloud's files: late, torn, evicted, and delivered in any order.
+import { createAccount, putFile, recordsIn, textIn } from '../../__tests__/support/fakeICloud';
+import { bean, brew, entries, gear } from '../../__tests__/support/records';
+import { tombstoneOf } from '../../domain/merge';
+import { deleteAll, deleteBrew } from '../../store/deleteCommands';
+import { createPhone, DAY, syncAll, wait } from './phone';
+
+const [bag, mill] = [bean('Old bag'), gear('Old mill', 'grinder')];
+const callsTo = ({ drive }, method) => drive.calls.filter((call) => call === method).length;
+
+let account, a, b;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  account = createAccount();
+  [a, b] = [await createPhone({ account }), await createPhone({ account })];
+  await a.add(bag, mill);
+  await syncAll(a, b);
+});
+
+/** Gives A a diary that fills that many files, and resolves to one cup from each. */
+async function fillFiles(count) {
+  const cups = Array.from({ length: count }, (_, file) =>
+    Array.from({ length: 9 }, (__, n) => brew(bag, { notes: `Old ${file}.${n} `.padEnd(10_000, '커') })),
+  );
+  for (const built of cups) {
+    await a.add(...built);
+    await a.sync();
+  }
+  return cups.map(([first]) => first);
+}
+
+test('whatever order a wipe’s files come in, B uploads nothing old, never pauses, and ends empty', async () => {
+  await fillFiles(3);
+  await syncAll(a, b);
+  const before = new Map(account.files);
+  await a.run(deleteAll());
+  await a.sync();
+  const after = [...account.files];
+  const ordersOf = (files) =>
+    files.length === 0
+      ? [[]]
+      : files.flatMap((file) =>
+          ordersOf(files.filter((other) => other !== file)).map((tail) => [file, ...tail]),
+        );
+  expect(after).toHaveLength(4);
+
+  for (const order of ordersOf(after)) {
+    const view = { ...account, files: new Map(before) };
+    const twin = await createPhone({ account: view, backupOf: b, device: b.device });
+    for (const [name, file] of order) {
+      view.files.set(name, file);
+      const oldTexts = textIn(view).split('Old').length;
+      await twin.sync();
+      expect(twin.report().paused).toBe(false);
+      expect(textIn(view).split('Old').length).toBeLessThanOrEqual(oldTexts);
+    }
+    expect(twin.text() + textIn(view)).not.toContain('Old');
+  }
+});
+
+test.each(['every', 'one'])(
+  'when %s old file goes before the new one arrives, B waits as "Syncing", uploads nothing and ends empty',
+  async (which) => {
+    await fillFiles(2);
+    await syncAll(a, b);
+    // This is how release 1.0.0 deletes all data.
+    const replaces = [...account.files.keys()];
+    const records = recordsIn(account).map((entry) => ({ ...entry, record: tombstoneOf(entry.record) }));
+    for (const name of which === 'every' ? replaces : replaces.slice(1)) account.files.delete(name);
+    b.drive.calls.length = 0;
+    for (let minute = 0; minute < 9; minute++) {
+      await b.sync();
+      expect(b.report()).toMatchObject({ syncState: 'syncing', paused: false });
+      await wait(60_000);
+    }
+    expect(callsTo(b, 'writeFile')).toBe(0);
+
+    account.files.clear();
+    putFile(account, 'diary-new.json', { format: 1, replaces, records });
+    await syncAll(b);
+    expect(b.report()).toMatchObject({ syncState: 'idle', paused: false });
+    expect(b.text() + textIn(account)).not.toContain('Old');
+  },
+);
+
+test('B finishes a wipe that A was killed in the middle of', async () => {
+  await fillFiles(2);
+  await a.run(deleteAll());
+  a.drive.faults.writeFile = (write) => {
+    a.drive.faults.writeFile = 'ERR_WRITE_ERROR';
+    write();
+  };
+  await a.sync();
+  await a.launch();
+  expect([a.isCleared(), textIn(account).includes('Old')]).toEqual([false, true]);
+  await b.sync();
+  expect([b.isCleared(), textIn(account).includes('Old')]).toEqual([true, false]);
+});
+
+test('Delete all data clears a zero-byte file, torn files and invalid records', async () => {
+  const later = bean('From a later release', { updatedAt: new Date(Date.now() + DAY).toISOString() });
+  putFile(account, 'diary-empty.json', '');
+  putFile(account, 'diary-torn.json', '{"format":1,"records":[{"notes":"Old, torn');
+  putFile(account, 'diary-cut.json', '{"format":1,"records":[{"notes":"Old, cut \ufffd', { notUtf8: true });
+  const unknown = { collection: 'waters', record: later.record };
+  putFile(account, 'diary-invalid.json', {
+    format: 1,
+    records: ['Old', { record: { name: 'Old' } }, unknown],
+  });
+  await a.run(deleteAll());
+  await syncAll(a);
+  expect(textIn(account)).not.toContain('Old');
+  expect(recordsIn(account)).toContainEqual(unknown);
+  expect([a.isCleared(), a.report().missingFiles, a.report().syncState]).toEqual([true, 0, 'idle']);
+});
+
+test('a wipe is not called cleared while a file that may hold old text has not downloaded', async () => {
+  putFile(account, 'diary-slow.json', { format: 1, records: entries([bean('Old, slow')]) });
+  a.drive.stuck.add('diary-slow.json');
+  await a.run(deleteAll());
+  await syncAll(a);
+  expect([a.isCleared(), textIn(account).includes('Old bag')]).toEqual([false, false]);
+  a.drive.stuck.clear();
+  await syncAll(a);
+  expect([a.isCleared(), (a.text() + textIn(account)).includes('Old')]).toEqual([true, false]);
+});
+
+test('deleted text that reaches iCloud late is erased too, also from a torn file', async () => {
+  const cup = brew(bag, { notes: 'Private' });
+  await a.add(cup);
+  await a.run(deleteBrew(cup.id));
+  await a.sync();
+  const late = JSON.stringify({ format: 1, records: entries([cup]) });
+  for (const text of [late, late.slice(0, -3)]) {
+    putFile(account, `diary-${text.length}.json`, text);
+    await a.sync();
+    expect(textIn(account)).not.toContain('Private');
+  }
+});
+
+test('a cup that B appends while A erases a note from the same file is not lost', async () => {
+  const doomed = await b.logCup(bag, 'Private');
+  await syncAll(b, a);
+  a.drive.prompt = false;
+  await b.logCup(bag, 'Meanwhile');
+  await b.sync();
+  await a.run(deleteBrew(doomed));
+  await a.sync();
+  Object.assign(a.drive, { prompt: true }).deliver();
+  expect(textIn(account)).not.toContain('Meanwhile');
+  await syncAll(b, a);
+  expect([a.all('brews').map(({ notes }) => notes), textIn(account).includes('Private')]).toEqual([
+    ['Meanwhile'],
+    false,
+  ]);
+});
+
+test('deleting one cup costs as many reads and writes in a large diary as in a small one', async () => {
+  async function costOfDeleting(cup) {
+    await a.addBean('Opens a file');
+    await syncAll(a, b);
+    for (const { drive } of [a, b]) drive.calls.length = 0;
+    await a.run(deleteBrew(cup.id));
+    await syncAll(a, b);
+    expect(textIn(account)).not.toContain(cup.record.notes.slice(0, 12));
+    return [a, b].flatMap((phone) => [callsTo(phone, 'readFile'), callsTo(phone, 'writeFile')]);
+  }
+  const [, small] = await fillFiles(2);
+  const cost = await costOfDeleting(small);
+  const large = (await fillFiles(20))[10];
+  expect(await costOfDeleting(large)).toEqual(cost);
+  expect(cost).toEqual([4, 2, 2, 0]);
+});
+
+test.each([false, true])(
+  'a restore and a wipe of evicted files are linear (placeholders: %s)',
+  async (placeholders) => {
+    const FILES = 40;
+    await fillFiles(FILES);
+    const fresh = await createPhone({ account, placeholders });
+    await fresh.sync();
+    expect([fresh.all('brews').length, callsTo(fresh, 'stat'), callsTo(fresh, 'readFile')]).toEqual([
+      FILES * 9,
+      FILES,
+      FILES,
+    ]);
+
+    fresh.drive.evict();
+    fresh.drive.prompt = false;
+    fresh.drive.calls.length = 0;
+    await fresh.run(deleteAll());
+    let passes = 0;
+    for (; !fresh.isCleared(); passes++) {
+      await fresh.sync();
+      fresh.drive.deliver();
+    }
+    expect(textIn(account)).not.toContain('Old');
+    expect(passes).toBeLessThanOrEqual(3);
+    expect(callsTo(fresh, 'stat')).toBeLessThan(8 * FILES);
+    expect(callsTo(fresh, 'readFile')).toBeLessThan(4 * FILES);
+  },
+);

@@ -1,0 +1,80 @@
+// What the simulation's users were promised, from a log of what they did and when it truly was. It shares
+// no code with the app, and reads no timestamp that the app wrote except to pick the later of two edits.
+import { textIn } from '../../__tests__/support/fakeICloud';
+
+const TEXT_FIELD = { beans: 'flavourNotes', brews: 'notes', recipes: 'steps', equipment: 'suitsNotes' };
+
+/** Every text that a user types begins with a word of its own. */
+const wordsIn = (text) => text?.match(/word\d+x/g) ?? [];
+
+export function createLog() {
+  const [saves, deletions, wipes] = [[], [], []];
+  let order = 0;
+
+  return {
+    /** Notes what one command on a phone changed, given what that phone showed before and after it. */
+    noteCommand(before, after, { isWipe, seenWipe, wipeStamp }) {
+      order++;
+      if (isWipe) wipes.push({ order, stamp: wipeStamp });
+      for (const [id, { collection, record }] of after) {
+        const [word] = wordsIn(record[TEXT_FIELD[collection]]);
+        const [earlier] = wordsIn(before.get(id)?.record[TEXT_FIELD[collection]]);
+        if (word !== earlier) saves.push({ order, id, collection, word, record, seenWipe });
+      }
+      for (const [id, { record }] of before) {
+        if (!after.has(id)) deletions.push({ order, id, isWipe, knewUpTo: record.updatedAt });
+      }
+    },
+
+    /** `shown` is what every phone shows in the end. Only `trueClocks` can order what did not see each other. */
+    check(shown, { account, phones, trueClocks, uploadedElsewhere }) {
+      const lastWipe = wipes.at(-1);
+      const savesOf = (id) => saves.filter((save) => save.id === id);
+      const wordOf = ({ collection, record }) => wordsIn(record[TEXT_FIELD[collection]])[0];
+      const faults = [];
+
+      const cups = [...shown.values()].filter(({ collection }) => collection === 'brews');
+      for (const { record } of cups) if (!shown.has(record.beanId)) faults.push(`No bean for ${record.id}`);
+
+      // A bean is kept for a cup that its deleter did not know of, also if that cup has gone since.
+      const mayBeKept = (id, since) =>
+        saves.some(
+          ({ collection, record, order: at }) => collection === 'brews' && record.beanId === id && at > since,
+        );
+
+      for (const id of new Set(saves.map((save) => save.id))) {
+        const last = savesOf(id).at(-1);
+        const deleted = deletions.filter((one) => one.id === id && !one.isWipe);
+        const entry = shown.get(id);
+
+        const afterEveryWipe = trueClocks
+          ? last.order > (lastWipe?.order ?? 0)
+          : wipes.every(({ stamp }) => last.seenWipe >= stamp);
+        const afterEveryDeletion = deleted.every((one) => trueClocks && last.order > one.order);
+        if (afterEveryWipe && afterEveryDeletion) {
+          if (!entry) faults.push(`Lost ${last.collection} ${id}`);
+          else if (trueClocks && wordOf(entry) !== last.word && !deleted.length)
+            faults.push(`Lost ${last.word}`);
+        }
+
+        if (!entry) continue;
+        const wipedAt = trueClocks && !uploadedElsewhere && lastWipe?.order > last.order && lastWipe.order;
+        if (wipedAt && !mayBeKept(id, wipedAt)) faults.push(`${last.collection} ${id} outlived a wipe`);
+        const deletedUnchanged = deletions.some(
+          (one) => one.id === id && savesOf(id).every(({ record }) => record.updatedAt <= one.knewUpTo),
+        );
+        const deletedLast = trueClocks && deleted.some((one) => one.order > last.order);
+        if ((deletedUnchanged || deletedLast) && !mayBeKept(id, 0))
+          faults.push(`${last.collection} ${id} came back`);
+      }
+
+      const left = new Set(wordsIn([textIn(account), ...phones.map((phone) => phone.text())].join()));
+      for (const { id, word, order: at } of saves) {
+        const superseded = shown.has(id) && wordOf(shown.get(id)) !== word;
+        const wiped = trueClocks && !uploadedElsewhere && at < lastWipe?.order;
+        if (left.has(word) && (!shown.has(id) || (superseded && wiped))) faults.push(`${word} is left`);
+      }
+      expect(faults).toEqual([]);
+    },
+  };
+}
