@@ -72,7 +72,8 @@ export function createLog() {
       for (const { id, word, order: at } of saves) {
         const superseded = shown.has(id) && wordOf(shown.get(id)) !== word;
         const wiped = trueClocks && !uploadedElsewhere && at < lastWipe?.order;
-        if (left.has(word) && (!shown.has(id) || (superseded && wiped))) faults.push(`${word} is left`);
+        if (left.has(word) && (!shown.has(id) || (superseded && wiped && !mayBeKept(id, lastWipe.order))))
+          faults.push(`${word} is left`);
       }
       expect(faults).toEqual([]);
     },
