@@ -47,6 +47,8 @@ test('screens with a diary', async ({ page, app }) => {
     ...TABS,
     '/settings',
     `/compare?a=${idOf('recipes')}`,
+    `/compare?a=${idOf('brews')}&b=${idOf('recipes')}`,
+    `/brew/new?again=${idOf('brews')}`,
     ...pages,
     ...pages.map((url) => `${url}/edit`),
   ]);
@@ -66,6 +68,10 @@ test('messages, a dialog and the restore screen', async ({ page, app }) => {
   await expectNoFaults(page);
   await app.tap('Cancel');
   await app.button('Discard').hover();
+  await page.waitForTimeout(500);
+  await expectNoFaults(page);
+  await app.confirm('Keep for later');
+  await app.button('Resume').hover();
   await page.waitForTimeout(500);
   await expectNoFaults(page);
 });

@@ -20,6 +20,7 @@ import {
   sees,
   stored,
   tap,
+  today,
   valueOf,
   wait,
 } from './support/app';
@@ -120,6 +121,57 @@ test('editing only the notes changes nothing else, and an old brew is never pref
   ]);
   expect(stored('brews')[0].updatedAt > cup.record.updatedAt).toBe(true);
   expect(rows('brewEquipment')).toEqual(links);
+});
+
+test('a cup cannot be dated in the future', async () => {
+  today('2027-01-06T12:00');
+  const bag = bean('Ridge');
+  await seed(bag, brew(bag));
+  await launch();
+  await tap('Brew again');
+  await tap('Overall 3 of 5');
+  await chooseDate('Date and time', new Date('2027-12-30T08:00'));
+  await tap('Save');
+  sees("Date and time can't be in the future");
+  expect(stored('brews')).toHaveLength(1);
+});
+
+test('a stored future cup opens and can be edited, and is never the last cup', async () => {
+  today('2027-01-06T12:00');
+  const [bag, ahead] = [bean('Ridge'), bean('Ahead')];
+  const future = (of) => brew(of, { brewedAt: '2027-12-30T08:00:00.000Z', grind: '40', overall: 5 });
+  const cup = future(ahead);
+  await seed(bag, ahead, brew(bag), future(bag), cup);
+  await launch(`/brew/${cup.id}/edit`);
+  await fill({ Notes: 'Wrong clock' });
+  await tap('Save');
+  expect(stored('brews')[2]).toMatchObject({ notes: 'Wrong clock', brewedAt: cup.record.brewedAt });
+  await tap('Brew again');
+  expect([valueOf('Bean'), valueOf('Grind')]).toEqual(['Ridge', '18']);
+  await tap('Cancel');
+  await tap('Log a brew');
+  expect(valueOf('Bean')).toBe('Ridge');
+  sees('Last and best cup · ★ 3');
+});
+
+test('a field that was not touched never blocks Save', async () => {
+  today('2027-01-06T12:00');
+  const bag = bean('Ridge', { roastDate: '2027-01-07', weightG: 226.796 });
+  await seed(bag);
+  await launch(`/bean/${bag.id}/edit`);
+  await fill({ Name: 'Renamed' });
+  await tap('Save');
+  expect(stored('beans')).toMatchObject([{ name: 'Renamed', roastDate: '2027-01-07', weightG: 226.796 }]);
+});
+
+test('the text of the process Other is still there after another was tried', async () => {
+  await launch('/bean/new');
+  await choose('Process', 'Other');
+  await fill({ Name: 'Ridge', Weight: '12 oz', 'How it was made': 'Wet-hulled' });
+  await choose('Process', 'Washed');
+  await choose('Process', 'Other');
+  await tap('Save');
+  expect(stored('beans')).toMatchObject([{ process: 'other', processOther: 'Wet-hulled', weightG: 340 }]);
 });
 
 test('two bags of one name are told apart, and finished bags are hidden', async () => {

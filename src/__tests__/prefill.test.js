@@ -79,6 +79,41 @@ test('replacing typed values can be undone', async () => {
   expect([valueOf('Dose'), valueOf('Water'), isChecked('Cone')]).toEqual(['17,5', '', true]);
 });
 
+test('Undo reaches what was typed, past any number of recipes', async () => {
+  await seed(recipe('A'), recipe('B', { doseG: 30 }));
+  await launch('/brew/new');
+  await fill({ Dose: '22', Water: '340' });
+  for (const name of ['A', 'No recipe', 'B']) await choose('Recipe', name);
+  await tap('Undo');
+  expect([valueOf('Dose'), valueOf('Water')]).toEqual(['22', '340']);
+});
+
+test.each(['Other', 'No recipe'])('a saved cup keeps its settings and gear under %s', async (name) => {
+  const [bag, mill] = [bean('Ridge'), gear('Mill', 'grinder')];
+  const [daily, other] = [recipe('Daily', { gear: [mill] }), recipe('Other', { doseG: 30, grind: '24' })];
+  const cup = brew(bag, { recipeId: daily.id, gear: [mill] });
+  await seed(bag, mill, daily, other, cup);
+  await launch(`/brew/${cup.id}/edit`);
+  await choose('Recipe', name);
+  await tap('Save');
+  const recipeId = name === 'Other' ? other.id : null;
+  expect(stored('brews')).toEqual([{ ...cup.record, recipeId, updatedAt: expect.any(String) }]);
+  expect(stored('brewEquipment')).toEqual([cup.links[0].record]);
+});
+
+test('a saved cup takes another recipe’s settings with one tap, and gives them back with Undo', async () => {
+  const [bag, mill] = [bean('Ridge'), gear('Mill', 'grinder')];
+  const cup = brew(bag, { gear: [mill] });
+  await seed(bag, mill, recipe('Other', { doseG: 30 }), cup);
+  await launch(`/brew/${cup.id}/edit`);
+  await choose('Recipe', 'Other');
+  sees('Recipe: no gear');
+  await tap('Use recipe');
+  expect([valueOf('Dose'), isChecked('Mill')]).toEqual(['30', false]);
+  await tap('Undo');
+  expect([valueOf('Dose'), isChecked('Mill')]).toEqual(['15', true]);
+});
+
 test('each departure shows the recipe’s value, and one tap restores it', async () => {
   const mill = gear('Mill', 'grinder');
   const daily = recipe('Daily', { gear: [mill] });

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { momentText } from '../domain/dates';
@@ -36,12 +36,25 @@ function wordingOf(state: State, key: string) {
   };
 }
 
+function editsDeletedRecord({ drafts, diary }: State, key: string) {
+  const draft = drafts[key];
+  return Boolean(draft?.params.id && diary.records[draft.kind].get(draft.params.id)?.deletedAt);
+}
+
 const DraftRow = memo(function DraftRow({ draftKey }: { draftKey: string }) {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const wording = useAppSelector((state) => wordingOf(state, draftKey), shallowEqual);
+  const isOrphan = useAppSelector((state) => editsDeletedRecord(state, draftKey));
   const [asking, setAsking] = useState(false);
-  if (!wording) return null;
+  const discard = useCallback(
+    () => void reportFailure(dispatch(changeDrafts({ [draftKey]: null }))),
+    [dispatch, draftKey],
+  );
+  useEffect(() => {
+    if (isOrphan) discard();
+  }, [isOrphan, discard]);
+  if (!wording || isOrphan) return null;
   return (
     <View testID="draft-row" style={[layout.row, styles.row]}>
       <View accessible style={layout.fill}>
@@ -60,7 +73,7 @@ const DraftRow = memo(function DraftRow({ draftKey }: { draftKey: string }) {
           onCancel={() => setAsking(false)}
           onConfirm={() => {
             setAsking(false);
-            void reportFailure(dispatch(changeDrafts({ [draftKey]: null })));
+            discard();
           }}
         />
       )}
