@@ -4,12 +4,12 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView } from '
 import type { z } from 'zod';
 import { t } from '../i18n';
 import { Button } from './Button';
-import { ProblemFields } from './Field';
+import { ShownProblems } from './Field';
 import { layout } from './layout';
 import { Controls, Page, Screen } from './Screen';
 import { Notice } from './states';
 import { BAR_TEXT, Text } from './Text';
-import { space } from './theme';
+import { size, space } from './theme';
 import { reasonOf } from './toast';
 
 type Props<Draft, Values> = {
@@ -20,8 +20,11 @@ type Props<Draft, Values> = {
   children: ReactNode;
 };
 
-const topWithin = (field: View, content: View) =>
-  new Promise<number>((resolve) => field.measureLayout(content, (_, top) => resolve(top)));
+/** A message stands under its field. */
+const ROOM_FOR_FIELD = 3 * size.target;
+
+const topWithin = (view: View, content: View) =>
+  new Promise<number>((resolve) => view.measureLayout(content, (_, top) => resolve(top)));
 
 /** The frame of the surrounding form: Cancel, Save, and the way to the first field that stops a save. */
 export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Values>) {
@@ -29,7 +32,7 @@ export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Va
   const form = useFormContext<Draft, unknown, Values>();
   const [failure, setFailure] = useState<string>();
   const [refusals, setRefusals] = useState(0);
-  const [problemFields] = useState(() => new Set<View>());
+  const [problems] = useState(() => new Set<View>());
   const busy = useRef(false);
   const page = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -39,11 +42,11 @@ export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Va
     if (refusals === 0 || !within) return;
     // A frame later, every field has shown its message.
     const frame = requestAnimationFrame(async () => {
-      const tops = await Promise.all([...problemFields].map((field) => topWithin(field, within)));
-      if (tops.length > 0) page.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - space.lg) });
+      const tops = await Promise.all([...problems].map((view) => topWithin(view, within)));
+      if (tops.length > 0) page.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ROOM_FOR_FIELD) });
     });
     return () => cancelAnimationFrame(frame);
-  }, [refusals, problemFields]);
+  }, [refusals, problems]);
 
   async function write(values: Values) {
     try {
@@ -90,7 +93,7 @@ export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Va
       )}
       <Page ref={page}>
         <View ref={content} collapsable={false} style={styles.cards}>
-          <ProblemFields value={problemFields}>{children}</ProblemFields>
+          <ShownProblems value={problems}>{children}</ShownProblems>
         </View>
       </Page>
     </Screen>

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -6,36 +6,37 @@ import { Press } from './Press';
 import { Text } from './Text';
 import { color, radius, size, space, type } from './theme';
 
-/** The fields of a form that show a problem, for the editor to scroll to. */
-export const ProblemFields = createContext<Set<View> | null>(null);
+/** The messages that a form shows, for the editor to scroll to. */
+export const ShownProblems = createContext<Set<View> | null>(null);
 
 type Props = { label?: string; problems?: (string | undefined)[]; children: ReactNode };
 
 /** A label, a control, and what is wrong with it. */
 export function Field({ label, problems = [], children }: Props) {
-  const view = useRef<View>(null);
-  const fields = useContext(ProblemFields);
-  const shown = problems.filter(Boolean);
-  const failing = shown.length > 0;
-  useEffect(() => {
-    const field = view.current;
-    if (!failing || !field) return;
-    fields?.add(field);
-    return () => void fields?.delete(field);
-  }, [failing, fields]);
   return (
-    <View ref={view} collapsable={false} style={layout.tight}>
+    <View style={layout.tight}>
       {label && (
         <Text variant="small" aria-hidden>
           {label}
         </Text>
       )}
       {children}
-      {shown.map((problem) => (
-        <Text key={problem} role="alert" variant="caption" tone="error">
-          {problem}
-        </Text>
-      ))}
+      {problems.map((problem) => problem && <Problem key={problem} text={problem} />)}
+    </View>
+  );
+}
+
+function Problem({ text }: { text: string }) {
+  const shown = use(ShownProblems);
+  function register(view: View) {
+    shown?.add(view);
+    return () => void shown?.delete(view);
+  }
+  return (
+    <View ref={register} collapsable={false}>
+      <Text role="alert" variant="caption" tone="error">
+        {text}
+      </Text>
     </View>
   );
 }

@@ -6,13 +6,21 @@ import { color, growth, size, space, type } from './theme';
 
 const KINDS = {
   line: { returnKeyType: 'done', autoCorrect: false },
-  code: { returnKeyType: 'done', autoCorrect: false, autoCapitalize: 'none', selectTextOnFocus: true },
+  code: { returnKeyType: 'done', autoCorrect: false, autoCapitalize: 'none' },
   search: { returnKeyType: 'search', autoCorrect: false, clearButtonMode: 'while-editing' },
   notes: { multiline: true, scrollEnabled: false },
   // `returnKeyType` gives a number pad its Done bar.
-  decimal: { inputMode: 'decimal', returnKeyType: 'done', selectTextOnFocus: true },
-  whole: { inputMode: 'numeric', returnKeyType: 'done', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal', returnKeyType: 'done' },
+  whole: { inputMode: 'numeric', returnKeyType: 'done' },
 } satisfies Record<string, TextInputProps>;
+
+const REPLACED_BY_TYPING = ['code', 'decimal', 'whole'];
+
+/** `selectTextOnFocus` misses a finger's tap on iOS, and in a browser it acts so late that it swallows keys. */
+function selectAll(input: TextInput, text: string) {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select();
+  else input.setSelection(0, text.length);
+}
 
 export type InputProps = TextInputProps & {
   label: string;
@@ -64,9 +72,7 @@ export function Input(props: InputProps) {
         maxFontSizeMultiplier={large ? growth.figure : undefined}
         onFocus={(event) => {
           setFocused(true);
-          // On iOS `selectTextOnFocus` acts when code focuses the field, but not reliably when a finger does.
-          if (Platform.OS === 'ios' && 'selectTextOnFocus' in KINDS[kind])
-            input.current?.setSelection(0, rest.value?.length ?? 0);
+          if (REPLACED_BY_TYPING.includes(kind)) selectAll(input.current!, rest.value ?? '');
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -54,7 +54,8 @@ export function SettingRow({ label, hint, onHint, caption, problem, least = size
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   side: {
-    flexGrow: 1,
+    // Most of the spare room, so that a hint fits on one line.
+    flexGrow: 4,
     minWidth: 0,
     minHeight: size.target,
     alignItems: 'flex-start',
