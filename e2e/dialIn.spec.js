@@ -57,7 +57,7 @@ function thumbOn(page) {
     used,
     async tap(target) {
       await expect(target).toBeInViewport({ ratio: 1 });
-      await target.tap({ trial: true });
+      await expect(page.getByTestId('tap-shield')).toHaveCount(0);
       const { x, y, width, height } = await target.boundingBox();
       await page.touchscreen.tap(x + width / 2, y + height / 2);
       used.taps += 1;

@@ -101,14 +101,12 @@ function ColumnHead({ side, name, tally }: { side: Side; name: string; tally: Ta
       style={[columns.one, layout.tight]}
     >
       <View style={styles.name}>
-        <Text variant="title" numberOfLines={4}>
-          {name}
-        </Text>
+        <Text variant="title">{name}</Text>
         <Icon name="next" side={size.smallIcon} />
       </View>
       <Wrap style={styles.figures}>
         {isCup(side) ? <ScoreTag score={side.brew.overall} /> : <AverageTag tally={tally ?? undefined} />}
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption">
           {joined([bean, !isCup(side) && tally && t('cups', { count: tally.count })])}
         </Text>
       </Wrap>

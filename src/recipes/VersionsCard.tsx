@@ -51,9 +51,7 @@ function VersionRow({ version: { recipe, tally }, isBest, isOpen }: RowProps) {
   const body = (
     <>
       <View style={layout.fill}>
-        <Text variant="title" numberOfLines={2}>
-          {label}
-        </Text>
+        <Text variant="title">{label}</Text>
         {changes && (
           <Text variant="label" tone="accent">
             {changes}

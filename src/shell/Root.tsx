@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { loadWholeDiary } from '../store/load';
 import { EngineContext, useSyncTriggers } from '../sync/useSyncTriggers';
 import { paperTheme } from '../ui/paperTheme';
-import { TapShield } from '../ui/TapShield';
+import { noteTouch, TapShield } from '../ui/TapShield';
 import { color } from '../ui/theme';
 import { Toasts } from '../ui/toast';
 import { boot, type Booted } from './boot';
@@ -27,7 +27,7 @@ export function Root() {
       .catch((error: unknown) => setFailure({ error }));
   }, []);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar style="dark" />
       <PaperProvider theme={paperTheme}>
         {failure ? <OpenFailure error={failure.error} /> : app && <Diary {...app} />}
@@ -50,4 +50,4 @@ function Diary({ store, engine }: Booted) {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: color.page } });
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden', backgroundColor: color.page } });

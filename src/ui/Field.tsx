@@ -1,9 +1,9 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Press } from './Press';
-import { Text } from './Text';
+import { NAME_TEXT, Text } from './Text';
 import { color, radius, size, space, type } from './theme';
 
 /** The messages that a form shows, for the editor to scroll to. */
@@ -28,12 +28,14 @@ export function Field({ label, problems = [], children }: Props) {
 
 function Problem({ text }: { text: string }) {
   const shown = use(ShownProblems);
-  function register(view: View) {
-    shown?.add(view);
-    return () => void shown?.delete(view);
-  }
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const message = view.current!;
+    shown?.add(message);
+    return () => void shown?.delete(message);
+  }, [shown]);
   return (
-    <View ref={register} collapsable={false}>
+    <View ref={view} collapsable={false}>
       <Text role="alert" variant="caption" tone="error">
         {text}
       </Text>
@@ -52,7 +54,7 @@ export function FieldButton({ label, text, unset, invalid, onPress }: ButtonProp
       onPress={onPress}
       style={[fieldStyles.box, invalid && fieldStyles.invalid]}
     >
-      <Text variant="input" tone={unset ? 'secondary' : 'text'} numberOfLines={2} style={layout.fill}>
+      <Text variant="input" tone={unset ? 'secondary' : 'text'} {...NAME_TEXT} style={layout.fill}>
         {text}
       </Text>
       <Icon name="down" side={size.smallIcon} tint={color.secondary} />

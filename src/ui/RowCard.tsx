@@ -27,9 +27,7 @@ function RowBody({ icon, title, note, lines = [], trailing }: Omit<RowProps, 'on
     <>
       {icon && <Tile icon={icon} />}
       <View style={layout.fill}>
-        <Text variant="title" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="title">{title}</Text>
         {note && (
           <Text variant="label" tone="accent">
             {note}

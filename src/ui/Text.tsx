@@ -18,6 +18,9 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props) 
 /** For text in a place of fixed width: it grows a little, and shrinks rather than wraps. */
 export const BAR_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: growth.bar };
 
+/** For a name with little room. Its end is kept, where a version or a date tells it from another. */
+export const NAME_TEXT = { numberOfLines: 2, ellipsizeMode: 'middle' } as const;
+
 export const SectionTitle = (props: TextProps) => <Text variant="caps" role="heading" {...props} />;
 
 const variants = StyleSheet.create(type);

@@ -16,7 +16,7 @@ import { layout } from '../ui/layout';
 import { section } from '../ui/List';
 import { Press } from '../ui/Press';
 import { Tile } from '../ui/RowCard';
-import { Text } from '../ui/Text';
+import { NAME_TEXT, Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { METHOD_ICONS } from './methodIcons';
 import { openRecord } from './routes';
@@ -61,10 +61,10 @@ export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
         <View style={layout.row}>
           <Tile icon={METHOD_ICONS[brew.method]} />
           <View style={layout.fill}>
-            <Text variant="title" numberOfLines={2}>
+            <Text variant="title" {...NAME_TEXT}>
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" {...NAME_TEXT}>
               {line}
             </Text>
           </View>
