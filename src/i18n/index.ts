@@ -23,4 +23,18 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t;
+const translate = i18n.t as (key: string, values?: object) => string;
+
+const REMEMBERED = 2000;
+const sentences = new Map<string, string>();
+
+/** i18next takes some thirty times as long as a look-up, and a screen asks for the same few strings. */
+export const t = ((key: string, values?: object) => {
+  const call = values ? key + JSON.stringify(values) : key;
+  let sentence = sentences.get(call);
+  if (sentence === undefined) {
+    if (sentences.size >= REMEMBERED) sentences.clear();
+    sentences.set(call, (sentence = translate(key, values)));
+  }
+  return sentence;
+}) as typeof i18n.t;
