@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../store/hooks';
 import { useTapShield } from '../ui/TapShield';
 import { color } from '../ui/theme';
+import { useReducedMotion } from '../ui/useReducedMotion';
 import { RestoreScreen } from './RestoreScreen';
 import { stackLayout } from './screenLayouts';
 

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { loadWholeDiary } from '../store/load';
@@ -27,14 +26,14 @@ export function Root() {
       .catch((error: unknown) => setFailure({ error }));
   }, []);
   return (
-    <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
+    <View style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar style="dark" />
       <PaperProvider theme={paperTheme}>
         {failure ? <OpenFailure error={failure.error} /> : app && <Diary {...app} />}
       </PaperProvider>
       <Toasts />
       <TapShield />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

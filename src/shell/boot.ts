@@ -18,7 +18,7 @@ async function openDiary() {
 }
 
 /** Gets ready what the first screen needs, and no more. */
-export async function boot() {
+async function prepare() {
   const [app] = await Promise.all([
     openDiary(),
     loadAsync({ Nunito_300Light, Nunito_400Regular, Nunito_700Bold }),
@@ -26,4 +26,18 @@ export async function boot() {
   return app;
 }
 
-export type Booted = Awaited<ReturnType<typeof boot>>;
+export type Booted = Awaited<ReturnType<typeof prepare>>;
+
+let headStart: Promise<Booted> | undefined;
+
+/** Lets SQLite and the fonts load on their own threads while the router starts. `boot` reports a failure. */
+export function bootAhead() {
+  headStart = prepare();
+  headStart.catch(() => undefined);
+}
+
+export function boot() {
+  const booting = headStart ?? prepare();
+  headStart = undefined;
+  return booting;
+}

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, {
   FadeIn,
@@ -48,7 +48,8 @@ function Panel<T>({ title, initial, wheel, onDone, onClose, extra }: Props<T>) {
   const { bottom } = useSafeAreaInsets();
   const { drag, dragged } = useDragAway(onClose);
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.cover}>
+    // Only sheets are dragged, so the gesture library starts with the first of them and not with the app.
+    <GestureHandlerRootView accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.cover}>
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
         <Pressable role="button" aria-label={t('action.close')} onPress={onClose} style={layout.fill} />
       </Animated.View>
@@ -67,7 +68,7 @@ function Panel<T>({ title, initial, wheel, onDone, onClose, extra }: Props<T>) {
           {wheel(spunTo, spin)}
         </Animated.View>
       </Animated.View>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

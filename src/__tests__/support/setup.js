@@ -26,10 +26,6 @@ jest.mock('react-native-cloud-storage', () => {
   }
   return { ...library, CloudStorage };
 });
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
 
 // NetInfo's own JavaScript runs, reachability probe included.
 Object.assign(NativeModules.RNCNetInfo, { configure() {}, getCurrentState: async () => networkState() });

@@ -1,0 +1,2 @@
+import './headStart';
+import 'expo-router/entry';
