@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { go, lacks, launch, path, screen, seed, sees, tap, today, valueOf, within } from './support/app';
-import { bean, brew, recipe } from './support/records';
+import { bean, brew, gear, recipe } from './support/records';
 
 const SHOT = { method: 'espresso', doseG: 18, waterG: 36, timeSec: 28 };
 const at = (local) => new Date(local).toISOString();
@@ -66,6 +66,16 @@ test('a bean’s page leads with its best cup, and its rows with their dates', a
   expect(rows()[0].queryByText('Ridge')).toBeNull();
   await tap('Brew again');
   expect(valueOf('Grind')).toBe('16');
+});
+
+test('a change of gear alone is an edit of the recipe too', async () => {
+  const [bag, daily] = [bean('Ridge'), recipe('Daily')];
+  await seed(bag, daily, gear('Mill', 'grinder'), brew(bag, { recipeId: daily.id }));
+  await launch(`/recipe/${daily.id}`);
+  await tap('Edit');
+  await tap('Mill', { role: 'checkbox' });
+  await tap('Save');
+  sees('other gear, against the recipe as it is now');
 });
 
 test('a cup differs from its recipe “as it is now” only once the recipe was edited after it', async () => {

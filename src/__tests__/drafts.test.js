@@ -170,3 +170,33 @@ test('a cup that cannot be kept stays in its editor', async () => {
   sees(/disk is full/);
   expect([path(), valueOf('Notes')]).toEqual(['/brew/new', 'Worth keeping']);
 });
+
+test('drafts go with Delete all data', async () => {
+  await launch('/brew/new');
+  await fill({ Notes: 'Private' });
+  await tap('Keep for later');
+  await go('/settings');
+  await fill({ 'Type DELETE to confirm': 'DELETE' });
+  await tap('Delete all data');
+  await kill();
+  expect([waiting(), draftText().includes('Private')]).toEqual([0, false]);
+});
+
+test('a cup is saved and its draft dropped in one write, so that no moment has both', async () => {
+  const bag = bean('Ridge');
+  await seed(bag, brew(bag));
+  await launch();
+  await tap('Brew again');
+  await tap('Overall 4 of 5');
+  await wait(300);
+  const db = disk.get('diary.db');
+  const run = db.run.bind(db);
+  const moments = new Set();
+  db.run = (...statement) => {
+    run(...statement);
+    moments.add(`${stored('brews').length} cups, draft ${draftText().includes('changedAt')}`);
+  };
+  await tap('Save');
+  await wait(300);
+  expect([...moments]).toEqual(['2 cups, draft false']);
+});

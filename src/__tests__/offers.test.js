@@ -110,14 +110,14 @@ test('Brew again is on the newest cup of each active bag', async () => {
     done,
     brew(a, { grind: '10' }),
     brew(a, { grind: '18' }),
-    brew(b, { grind: '24' }),
     brew(done),
+    brew(b, { grind: '24' }),
   );
   await launch();
   const rows = screen.getAllByTestId('brew-row');
   expect(rows.map((row) => within(row).queryByText('Brew again') !== null)).toEqual([
-    false,
     true,
+    false,
     true,
     false,
   ]);

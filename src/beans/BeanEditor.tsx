@@ -26,7 +26,7 @@ export function BeanEditor() {
       title={t(opened ? 'bean.edit' : 'bean.new')}
       schema={schema}
       draft={() => beanDraft(opened)}
-      save={(values) => saveBean(values, opened)}
+      save={(values, key) => saveBean(values, opened, key)}
     >
       <Card>
         <FormInput name="name" label={t('field.name')} />

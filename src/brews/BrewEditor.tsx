@@ -71,7 +71,7 @@ export function BrewEditor() {
       schema={schema}
       draft={(state) => (saved ? savedBrewDraft(saved, state.units) : freshDraft(state, cup, recipe))}
       resume={saved ? undefined : withoutDeleted}
-      save={(values) => saveBrew(values, saved)}
+      save={(values, key) => saveBrew(values, saved, key)}
       afterSave={saved ? undefined : () => showHome('brews')}
       keepsForLater={!saved}
     >

@@ -4,7 +4,7 @@ import { lastCup } from '../domain/bag';
 import { clockText, dayHeading, dayOf } from '../domain/dates';
 import type { Brew, Cup } from '../domain/records';
 import { t } from '../i18n';
-import { cupsOfBean, find } from '../store/diary';
+import { cupsOfBean, find, type Diary } from '../store/diary';
 import { useAppSelector } from '../store/hooks';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -15,14 +15,16 @@ import { color, radius, size, space } from '../ui/theme';
 import { CupRow, useBeanLabel } from '../widgets/CupRow';
 import { brewAgain } from '../widgets/routes';
 
+/** The last cup of each active bag, and the last of all. */
+function offersBrewAgain(diary: Diary, { id, beanId }: Brew) {
+  const isActive = find(diary, 'beans', beanId)?.finished === false;
+  return lastCup(isActive ? cupsOfBean(diary, beanId) : diary.timeline)?.brew.id === id;
+}
+
 export const TimelineRow = memo(function TimelineRow({ cup, opensDay }: { cup: Cup; opensDay: boolean }) {
   const { brew } = cup;
   const today = useAppSelector((state) => state.runtime.today);
-  const isLastOfOpenBag = useAppSelector(
-    ({ diary }) =>
-      find(diary, 'beans', brew.beanId)?.finished === false &&
-      lastCup(cupsOfBean(diary, brew.beanId))?.brew.id === brew.id,
-  );
+  const canRepeat = useAppSelector(({ diary }) => offersBrewAgain(diary, brew));
   return (
     <>
       {opensDay && <ListHeading>{dayHeading(dayOf(brew.brewedAt), today)}</ListHeading>}
@@ -35,7 +37,7 @@ export const TimelineRow = memo(function TimelineRow({ cup, opensDay }: { cup: C
           <View style={styles.spine} />
         </View>
         <View style={layout.fill}>
-          <CupRow on="timeline" cup={cup} footer={isLastOfOpenBag && <BrewAgain brew={brew} />} />
+          <CupRow on="timeline" cup={cup} footer={canRepeat && <BrewAgain brew={brew} />} />
         </View>
       </View>
     </>

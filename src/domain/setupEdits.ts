@@ -27,9 +27,9 @@ const keepingProportion = (draft: SetupDraft) => remembering(draft, { earlier: r
 function withRatioApplied(draft: SetupDraft): SetupDraft {
   if (isBlank('ratio', draft)) return { ...draft, ratio: null };
   const { amounts, fields } = readSetup(draft);
-  const given = (['dose', 'water'] as const).filter((part) => amounts[part] !== draft[part]);
-  if (fields.ratio.problem || (given.length === 0 && !fields.dose.value)) return draft;
-  return keepingProportion(entering({ ...draft, ...amounts, ratio: null }, given));
+  const given = amounts.dose === draft.dose ? 'water' : 'dose';
+  if (fields.ratio.problem || (given === 'water' && !fields.dose.value)) return draft;
+  return keepingProportion(entering({ ...draft, ...amounts, ratio: null }, [given]));
 }
 
 export function withTyped(draft: SetupDraft, input: InputName | 'ratio', text: string): SetupDraft {

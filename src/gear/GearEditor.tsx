@@ -24,7 +24,7 @@ export function GearEditor() {
       title={t(opened ? 'gear.edit' : 'gear.new')}
       schema={gearForm}
       draft={() => gearDraft(opened)}
-      save={(values) => saveGear(values, opened)}
+      save={(values, key) => saveGear(values, opened, key)}
     >
       <Card>
         <FormInput name="name" label={t('field.name')} />

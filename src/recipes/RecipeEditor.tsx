@@ -58,7 +58,7 @@ export function RecipeEditor() {
               setup: withoutLostGear(values.setup, selectUnitsAndGear(state)),
             })
       }
-      save={(values) => saveRecipe(values, { opened, brewId: cup?.brew.id })}
+      save={(values, key) => saveRecipe(values, { opened, brewId: cup?.brew.id }, key)}
       // A recipe made from another page opens, since going back would not show it.
       afterSave={(revise ?? brew) ? (savedId) => showInstead('recipes', savedId) : undefined}
     >

@@ -28,8 +28,10 @@ export function edited<C extends Collection>(
     ([field, value]) => opened[field as keyof Live<C>] !== value,
   );
   const present = find(diary, collection, opened.id);
-  if (changes.length === 0 && present) return [];
-  if (changes.length === 0 && !gearChanged) throw new Error(t('sync.deletedMeanwhile'));
+  if (changes.length === 0 && !gearChanged) {
+    if (present) return [];
+    throw new Error(t('sync.deletedMeanwhile'));
+  }
   const { updatedAt } = diary.records[collection].get(opened.id) ?? opened;
   const stamp = nextStamp(present ? updatedAt : comebackBar(updatedAt, lastWipe(diary)));
   const record = { ...(present ?? opened), ...Object.fromEntries(changes), updatedAt: stamp };

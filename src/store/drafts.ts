@@ -17,6 +17,16 @@ export const draftKey = ({ kind, params }: Opening) => `${kind} ${JSON.stringify
 
 export type Drafts = Record<string, Draft>;
 
+/** By key; null drops a draft. */
+export type DraftChanges = Record<string, Draft | null>;
+
+/** Undefined when there is nothing to store or drop. */
+export function draftsAfter(before: Drafts, changes: DraftChanges): Drafts | undefined {
+  if (Object.entries(changes).every(([key, draft]) => !draft && !before[key])) return undefined;
+  const entries = Object.entries({ ...before, ...changes });
+  return Object.fromEntries(entries.flatMap(([key, draft]) => (draft ? [[key, draft]] : [])));
+}
+
 export const drafts = createSlice({
   name: 'drafts',
   initialState: {} as Drafts,

@@ -16,7 +16,8 @@ import { newId } from './ids';
 import { recordAdded, type Command } from './state';
 import { writeEarly } from './write';
 
-// `opened` is the record as its editor found it; without one, a new record is made.
+// `opened` is the record as its editor found it; without one, a new record is made. `draft` is the key of
+// that editor's draft, which goes in the same write, so that nothing can be saved twice.
 
 type WithGear<C extends Collection> = Content<C> & { gearIds: readonly string[] };
 
@@ -56,23 +57,24 @@ const save =
   (
     collection: Collection,
     openedId: string | undefined,
+    draft: string | undefined,
     plan: (diary: Lookups, id: string) => SyncRecord[],
   ): Command<string> =>
   async (dispatch) => {
     const id = openedId ?? newId();
-    await dispatch(writeEarly((diary) => plan(diary, id)));
+    await dispatch(writeEarly((diary) => plan(diary, id), draft ? { [draft]: null } : {}));
     if (!openedId) dispatch(recordAdded({ collection, id }));
     return id;
   };
 
-export const saveBean = (content: Content<'beans'>, opened?: Bean) =>
-  save('beans', opened?.id, (diary, id) => saved(diary, 'beans', id, content, opened));
+export const saveBean = (content: Content<'beans'>, opened?: Bean, draft?: string) =>
+  save('beans', opened?.id, draft, (diary, id) => saved(diary, 'beans', id, content, opened));
 
-export const saveGear = (content: Content<'equipment'>, opened?: Gear) =>
-  save('equipment', opened?.id, (diary, id) => saved(diary, 'equipment', id, content, opened));
+export const saveGear = (content: Content<'equipment'>, opened?: Gear, draft?: string) =>
+  save('equipment', opened?.id, draft, (diary, id) => saved(diary, 'equipment', id, content, opened));
 
-export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
-  save('brews', opened?.brew.id, (diary, id) => {
+export const saveBrew = (content: WithGear<'brews'>, opened?: Cup, draft?: string) =>
+  save('brews', opened?.brew.id, draft, (diary, id) => {
     const before = opened && { record: opened.brew, gearIds: opened.gearIds };
     const records = savedWithGear(diary, 'brews', id, content, before);
     const beanId = (records[0]?.record as Brew | undefined)?.beanId;
@@ -86,8 +88,9 @@ export const saveBrew = (content: WithGear<'brews'>, opened?: Cup) =>
 export const saveRecipe = (
   content: WithGear<'recipes'>,
   { opened, brewId }: { opened?: RecipeWithGear; brewId?: string },
+  draft?: string,
 ) =>
-  save('recipes', opened?.recipe.id, (diary, id) => {
+  save('recipes', opened?.recipe.id, draft, (diary, id) => {
     const brew = find(diary, 'brews', brewId);
     return [
       ...savedWithGear(

@@ -3,7 +3,7 @@ import { WIPE_ID } from '../domain/wipe';
 import { t } from '../i18n';
 import type { Meta } from './database';
 import type { Lookups } from './diary';
-import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
+import { DRAFTS_KEY, draftsAfter, draftsStored, type DraftChanges, type Drafts } from './drafts';
 import { loadShelf, loadWholeDiary } from './load';
 import { recordsWritten, type Command, type State } from './state';
 
@@ -49,5 +49,8 @@ const writeAfter =
 export const write = (plan: (state: State) => Change) => writeAfter(loadWholeDiary, plan);
 
 /** For an editor's save, which need not wait for old brews, and so can only look records up by id. */
-export const writeEarly = (plan: (diary: Lookups) => SyncRecord[]) =>
-  writeAfter(loadShelf, ({ diary }) => ({ own: plan(diary) }));
+export const writeEarly = (plan: (diary: Lookups) => SyncRecord[], draftChanges: DraftChanges = {}) =>
+  writeAfter(loadShelf, ({ diary, drafts }) => ({
+    own: plan(diary),
+    drafts: draftsAfter(drafts, draftChanges),
+  }));

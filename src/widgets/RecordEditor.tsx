@@ -23,7 +23,7 @@ type Props<Draft, Values> = Opening & {
   draft: (state: State) => Draft;
   /** Takes out of a stored draft what has been deleted since. */
   resume?: (draft: Draft, state: State) => Draft;
-  save: (values: Values) => Command<string>;
+  save: (values: Values, draftKey: string) => Command<string>;
   afterSave?: (id: string) => void;
   keepsForLater?: boolean;
   children: ReactNode;
@@ -34,9 +34,10 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
   const { kind, params, title, schema, draft, resume = (values) => values, save, children } = props;
   const { afterSave = () => goBack(HOME[kind]) } = props;
   const store = useAppStore();
+  const key = draftKey({ kind, params });
   const [start] = useState(() => {
     const state = store.getState();
-    const [fresh, stored] = [draft(state), state.drafts[draftKey({ kind, params })]];
+    const [fresh, stored] = [draft(state), state.drafts[key]];
     return { fresh, stored, values: stored ? resume({ ...fresh, ...stored.values }, state) : fresh };
   });
   const form = useForm<Draft, unknown, Values>({
@@ -50,11 +51,7 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
   const [ending, setEnding] = useState<{ leave: () => void }>();
 
   async function write(values: Values) {
-    const id = await keeper.close(async () => {
-      const saved = await store.dispatch(save(values));
-      await keeper.drop();
-      return saved;
-    });
+    const id = await keeper.close(() => store.dispatch(save(values, key)));
     setEnding({ leave: () => afterSave(id) });
     toast(t('saved'));
   }
