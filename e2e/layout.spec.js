@@ -25,3 +25,64 @@ test('the longest names stay on a 320 px screen', async ({ page, app }) => {
     expect.soft(Math.max(...rightEdges), url).toBeLessThanOrEqual(320);
   }
 });
+
+test('all five recipe filters fit a 320 px screen, whole', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/recipes', recipe('Daily'));
+  for (const name of ['All', 'Go-to', 'Worked well', 'To revise', 'Trial']) {
+    await expect(app.button(name)).toBeInViewport({ ratio: 0.98 });
+    const isCut = await app
+      .button(name)
+      .getByText(name)
+      .evaluate((label) => label.scrollWidth > label.clientWidth);
+    expect(isCut, name).toBe(false);
+  }
+});
+
+test('no row shows beneath the tab bar, and the last one clears it', async ({ page, app }) => {
+  await app.open('/beans', ...Array.from({ length: 12 }, (_, index) => bean(`Bag ${index}`)));
+  await app.sees('Bag 11');
+  const bar = await page.getByRole('tablist').boundingBox();
+  const clip = { x: 0, y: bar.y + bar.height, width: 390, height: 844 - bar.y - bar.height };
+  await app.button(/Bag 7/).hover();
+  const overRows = await page.screenshot({ clip });
+  await page.mouse.wheel(0, 5000);
+  await expect
+    .poll(async () => {
+      const last = await app.button(/Bag 0/).boundingBox();
+      return last.y + last.height;
+    })
+    .toBeLessThan(bar.y);
+  expect(overRows.equals(await page.screenshot({ clip }))).toBe(true);
+});
+
+test('a new bean, recipe or piece of gear is in view, wherever its list was', async ({ page, app }) => {
+  const many = (build) => Array.from({ length: 40 }, (_, index) => build(`Old ${index}`));
+  await app.open('/', ...many(bean), ...many(recipe), ...many((name) => gear(name, 'dripper')));
+  for (const [tab, add, fields] of [
+    ['Beans', 'Add a bean', {}],
+    ['Recipes', 'Add a recipe', { Dose: '15', Water: '250', Minutes: '3' }],
+    ['Gear', 'Add gear', {}],
+  ]) {
+    await app.tab(tab);
+    await app.button(/^Old/).first().hover();
+    await page.mouse.wheel(0, 900);
+    await app.tap(add);
+    await app.fill({ Name: `New on ${tab}`, ...fields });
+    if (tab === 'Gear') await app.choose('Type', 'Scale');
+    await app.tap('Save');
+    const row = app.button(new RegExp(`^New on ${tab}`));
+    await expect(row).toBeInViewport({ ratio: 1 });
+    const { y, height } = await row.boundingBox();
+    expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+  }
+});
+
+test('a tap on the monthly chart shows the nearest month', async ({ page, app }) => {
+  const bag = bean('Ridge');
+  const cups = ['01', '02', '03'].map((month) => brew(bag, { brewedAt: `2020-${month}-15T12:00:00.000Z` }));
+  await app.open('/profile', bag, ...cups);
+  await expect(app.byId('month')).toHaveText(/^Mar 2020/);
+  await page.getByLabel(/^Sweetness: /).tap();
+  await expect(app.byId('month')).toHaveText(/^Feb 2020/);
+});

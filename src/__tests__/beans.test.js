@@ -56,6 +56,17 @@ test('check 3: a roast date in the future blocks Save', async () => {
   sees('—');
 });
 
+test.each(['00:05', '23:55'])('a bag roasted today is accepted at %s, and is 0 days old', async (clock) => {
+  today(`2027-01-06T${clock}`);
+  await launch('/bean/new');
+  await fill({ Name: 'Fresh' });
+  await tap('Roast date');
+  await tap('Done');
+  await tap('Save');
+  expect(stored('beans')).toMatchObject([{ roastDate: '2027-01-06' }]);
+  sees('0 days since roast');
+});
+
 test('oversized input is refused with its limit and stays in the form', async () => {
   await launch('/bean/new');
   await fill({
@@ -100,18 +111,27 @@ test.each([
   ['cafe', 'House blend'],
   ['  NORTH kenya ', 'Nyeri'],
   ['예가', '예가체프'],
+  ['barzil', 'Hill Coffee — Brazil'],
+  ['inida', 'Monsooned'],
+  ['hill - brazil', 'Hill Coffee — Brazil'],
+  ['salt and stone', 'Salt & Stone'],
+  ['salt & stone', 'Salt & Stone'],
+  ['peru', 'Cajamarca'],
+  ['!peru | ^', 'Cajamarca'],
 ])('search for "%s" finds only %s', async (query, name) => {
-  await seed(
+  const shelf = [
     bean('Guji', { origin: 'Ethiopia', roaster: 'North' }),
     bean('House blend', { roaster: 'Café Sol' }),
     bean('Nyeri', { origin: 'Kenya', roaster: 'North' }),
-    bean('예가체프'),
-  );
+    bean('Monsooned', { origin: 'India' }),
+    bean('Cajamarca', { origin: 'Peru' }),
+    bean('Supernatural', { origin: 'Indonesia' }),
+    ...['예가체프', 'Hill Coffee — Brazil', 'Salt & Stone'].map((bag) => bean(bag)),
+  ];
+  await seed(...shelf);
   await launch('/beans');
   await fill({ Search: query });
-  expect(['Guji', 'House blend', 'Nyeri', '예가체프'].filter((bag) => screen.queryByText(bag))).toEqual([
-    name,
-  ]);
+  expect(shelf.map(({ record }) => record.name).filter((bag) => screen.queryByText(bag))).toEqual([name]);
   await fill({ Search: 'zzzz' });
   sees(/No active bean matches/);
 });

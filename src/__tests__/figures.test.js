@@ -21,18 +21,60 @@ import { bean, brew, combinationsDiary, gear, recipe } from './support/records';
 const chart = () => screen.getAllByLabelText(/^Taste chart/)[0].props['aria-label'];
 
 test('check 7: A + X is ranked first at 4.5, and B + X second at 3.0', async () => {
-  const { all, a, x } = combinationsDiary();
+  const { all, x } = combinationsDiary();
   await seed(...all, recipe('With cone', { gear: [x] }));
   await launch(`/equipment/${x.id}`);
   const [first, second] = screen.getAllByTestId('combination');
   expect(first).toHaveTextContent(/^A \+ X2 brews.*4\.5$/);
   expect(second).toHaveTextContent(/^B \+ X2 brews.*3\.0$/);
   ['3.8', 'With cone'].forEach(sees);
+});
 
-  await go(`/equipment/${a.id}`);
-  expect(
-    screen.getAllByTestId('combination').map((row) => Boolean(within(row).queryByText(/uses this item/))),
-  ).toEqual([true, false]);
+test("an item's own pairs come first with their rank, and one with none says so", async () => {
+  const { all, b } = combinationsDiary();
+  const [spare, kettle] = [gear('Spare', 'grinder'), gear('Spout', 'kettle')];
+  await seed(...all, spare, kettle);
+  await launch(`/equipment/${b.id}`);
+  expect(screen.getByTestId('combinations')).toHaveTextContent(
+    /With this itemB \+ X2 brews · no\. 2 of 23\.0Other pairsA \+ X2 brews · no\. 1 of 24\.5$/,
+  );
+  await go(`/equipment/${spare.id}`);
+  expect(screen.getByTestId('combinations')).toHaveTextContent(/With this itemNone yet\..*Other pairsA \+ X/);
+  await go(`/equipment/${kettle.id}`);
+  sees('None: only grinders and drippers are paired.');
+});
+
+test('a brew counts for each of its drippers, and for no pair when it has two grinders', async () => {
+  const [bag, a, b] = [bean('Ridge'), gear('A', 'grinder'), gear('B', 'grinder')];
+  const [x, y] = [gear('X', 'dripper'), gear('Y', 'dripper')];
+  const cups = [
+    brew(bag, { overall: 5, gear: [a, x, y] }),
+    brew(bag, { overall: 4, gear: [y, a, x] }),
+    brew(bag, { overall: 3, gear: [a, y] }),
+    ...[1, 1].map((overall) => brew(bag, { overall, gear: [a, b, x] })),
+  ];
+  await seed(bag, a, b, x, y, ...cups);
+  await launch(`/equipment/${a.id}`);
+  expect(screen.getByTestId('combinations')).toHaveTextContent(/itemA \+ X2 brews.*4\.5A \+ Y3 brews.*4\.0$/);
+});
+
+test('the question before deleting gear names only the uses that it has', async () => {
+  const [bag, idle, brewed, planned] = [
+    bean('Ridge'),
+    ...['Idle', 'Brewed', 'Planned'].map((name) => gear(name, 'scale')),
+  ];
+  await seed(bag, idle, brewed, planned, brew(bag, { gear: [brewed] }), recipe('Daily', { gear: [planned] }));
+  await launch('/gear');
+  for (const [item, words] of [
+    [idle, 'No brew or recipe uses it.'],
+    [brewed, 'It will be removed from 1 brew. Nothing else is deleted.'],
+    [planned, 'It will be removed from 1 recipe. Nothing else is deleted.'],
+  ]) {
+    await go(`/equipment/${item.id}`);
+    await tap('Delete');
+    sees(words);
+    await confirm('Cancel');
+  }
 });
 
 test('gear is grouped by type', async () => {
@@ -70,7 +112,7 @@ test('check 8: the profile appears with the third brew', async () => {
   await tap('Save');
   await tap('Profile');
   expect(chart()).toContain('Aroma 5.0');
-  sees('Shared traits need three beans with brews.');
+  sees('Shared traits need taste scores for all three top beans.');
 });
 
 test('periods follow local days, and a month without brews is a gap', async () => {
@@ -86,6 +128,7 @@ test('periods follow local days, and a month without brews is a gap', async () =
   );
   await launch('/profile');
   expect(chart()).toContain('Body 3.0');
+  await tap(/Body$/);
   expect(field(/^Body: /).props['aria-label']).toBe('Body: Nov 2026 5.0, Oct 2026 3.0, Aug 2026 1.0');
   expect(screen.getAllByTestId('chart-line')[0].props.d.replace(/[^ML]/g, '')).toBe('MML');
   await tap('90 days');

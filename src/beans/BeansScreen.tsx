@@ -3,6 +3,7 @@ import { roastAgeText } from '../domain/dates';
 import { joined } from '../domain/wording';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
+import { selectBeanRowExtras } from '../store/labels';
 import { selectBeans } from '../store/selectors';
 import { Button, RoundButton } from '../ui/Button';
 import { Input } from '../ui/Input';
@@ -11,8 +12,8 @@ import { RowCard } from '../ui/RowCard';
 import { Controls, TabScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { EmptyState } from '../ui/states';
-import { beanSearch } from './search';
 import { addRecord, openRecord } from '../widgets/routes';
+import { beanSearch } from './search';
 
 const FILTERS = ['active', 'finished'] as const;
 type Filter = (typeof FILTERS)[number];
@@ -21,10 +22,7 @@ const addBean = () => addRecord('beans');
 
 export const BeansScreen = memo(function BeansScreen() {
   const hasBeans = useAppSelector((state) => selectBeans(state).length > 0);
-  const [filter, setFilter] = useState<Filter>('active');
-  const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
-
+  const added = useAppSelector((state) => state.runtime.lastAdded.beans);
   if (!hasBeans) {
     return (
       <TabScreen title={t('tab.beans')}>
@@ -39,6 +37,18 @@ export const BeansScreen = memo(function BeansScreen() {
       title={t('tab.beans')}
       action={<RoundButton icon="plus" label={t('action.addBean')} onPress={addBean} />}
     >
+      <Shelf key={added} added={added} />
+    </TabScreen>
+  );
+});
+
+/** Starts afresh for each new bean, so that no search or filter hides it. */
+function Shelf({ added }: { added?: string }) {
+  const [filter, setFilter] = useState<Filter>('active');
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+  return (
+    <>
       <Controls>
         <Input
           kind="search"
@@ -54,13 +64,16 @@ export const BeansScreen = memo(function BeansScreen() {
           onChange={setFilter}
         />
       </Controls>
-      <BeanList filter={filter} query={settledQuery} />
-    </TabScreen>
+      <BeanList filter={filter} query={settledQuery} added={added} />
+    </>
   );
-});
+}
 
-const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; query: string }) {
+type ListProps = { filter: Filter; query: string; added?: string };
+
+const BeanList = memo(function BeanList({ filter, query, added }: ListProps) {
   const beans = useAppSelector(selectBeans);
+  const extras = useAppSelector(selectBeanRowExtras);
   const today = useAppSelector((state) => state.runtime.today);
   const search = useMemo(
     () => beanSearch(beans.filter((bean) => bean.finished === (filter === 'finished'))),
@@ -72,7 +85,7 @@ const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; que
       <RowCard
         icon="bean"
         title={name}
-        lines={[joined([roaster, origin]), roastAgeText(roastDate, today)]}
+        lines={[joined([roaster, origin]), roastAgeText(roastDate, today), extras.get(id)]}
         onPress={() => openRecord('beans', id)}
       />
     ),
@@ -80,6 +93,7 @@ const BeanList = memo(function BeanList({ filter, query }: { filter: Filter; que
   return (
     <List
       sections={[rows]}
+      reveal={added}
       showing={filter + query}
       empty={t(query.trim() ? `bean.noMatch_${filter}` : `bean.none_${filter}`)}
     />

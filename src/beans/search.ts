@@ -2,17 +2,39 @@ import Fuse from 'fuse.js';
 import { LENGTH } from '../domain/limits';
 import type { Bean } from '../domain/records';
 
+const KEYS = ['name', 'roaster', 'origin'] as const;
 const MOST_WORDS = 6;
+/** Spaces and punctuation, which takes in every sign that Fuse would read as an operator. */
+const BETWEEN_WORDS = /[\s!-/:-@[-`{-~·‐-‧]+/;
+/** One wrong letter in five. With more, "peru" finds "Supernatural". */
+const TYPO_SHARE = 0.2;
+const SHORTEST_WITH_SWAP = 4;
+
+/** The word with a typo, or exactly but for two neighbouring letters swapped, which Fuse counts as two typos. */
+function patternOf(word: string) {
+  const letters = [...word];
+  const swaps = letters
+    .slice(1)
+    .map((letter, at) => [...letters.slice(0, at), letter, letters[at], ...letters.slice(at + 2)].join(''));
+  return letters.length < SHORTEST_WITH_SWAP ? word : [word, ...swaps].join(" | '");
+}
 
 /** Finds the beans that match every word of a query, despite accents and small typos; closest first. */
 export function beanSearch(beans: readonly Bean[]): (query: string) => readonly Bean[] {
-  const keys = ['name', 'roaster', 'origin'];
   let fuse: Fuse<Bean> | undefined;
   return (query) => {
-    const words = query.slice(0, LENGTH.beanName).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+    const words = query.slice(0, LENGTH.beanName).split(BETWEEN_WORDS).filter(Boolean).slice(0, MOST_WORDS);
     if (words.length === 0) return beans;
-    fuse ??= new Fuse(beans, { keys, threshold: 0.3, ignoreLocation: true, ignoreDiacritics: true });
-    const everyWord = { $and: words.map((word) => ({ $or: keys.map((key) => ({ [key]: word })) })) };
-    return fuse.search(everyWord).map(({ item }) => item);
+    fuse ??= new Fuse(beans, {
+      keys: KEYS.map((name) => ({ name, getFn: (bean) => bean[name]?.replace(/[&+]/g, ' and ') ?? '' })),
+      threshold: TYPO_SHARE,
+      ignoreLocation: true,
+      ignoreDiacritics: true,
+      useExtendedSearch: true,
+    });
+    const everyWord = words
+      .map(patternOf)
+      .map((pattern) => ({ $or: KEYS.map((key) => ({ [key]: pattern })) }));
+    return fuse.search({ $and: everyWord }).map(({ item }) => item);
   };
 }

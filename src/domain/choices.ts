@@ -5,7 +5,7 @@ import { joined, ratioText } from './wording';
 
 type Named = { id: string; name: string; createdAt: string };
 type Detail<T> = (item: T) => string | null;
-type Labelled<T> = { item: T; label: string };
+type Labelled<T> = { item: T; label: string; added: string };
 
 /** What to call each record, by its id. No two labels read the same. */
 export type Labels = ReadonlyMap<string, string>;
@@ -22,24 +22,52 @@ function lookAlikes<T>(entries: Labelled<T>[]) {
   return [...sets.values()].filter((set) => set.length > 1);
 }
 
-/** Records that share a name get details added, one at a time, leaving out any that they all share. */
-function toldApart<T extends Named>(items: readonly T[], details: Detail<T>[]): Labels {
-  const entries = items.map((item) => ({ item, label: item.name }));
+/** Records that read the same get details added, one at a time, leaving out any that they all share. */
+function withDetails<T extends Named>(
+  items: readonly T[],
+  readingOf: (item: T) => string,
+  details: Detail<T>[],
+) {
+  const entries = items.map((item) => ({ item, label: readingOf(item), added: '' }));
+  const add = (entry: Labelled<T>, text?: string | null) => {
+    entry.label = joined([entry.label, text]);
+    entry.added = joined([entry.added, text]);
+  };
   let alike = lookAlikes(entries);
   for (const detail of [...details, (item: T) => t('added', { date: momentText(item.createdAt) })]) {
     alike = alike.flatMap((set) => {
       const texts = set.map(({ item }) => detail(item));
       if (new Set(texts).size === 1) return [set];
-      set.forEach((entry, index) => (entry.label = joined([entry.label, texts[index]])));
+      set.forEach((entry, index) => add(entry, texts[index]));
       return lookAlikes(set);
     });
   }
   for (const set of alike) {
     set.sort((a, b) => (a.item.createdAt + a.item.id < b.item.createdAt + b.item.id ? -1 : 1));
-    set.forEach((entry, index) => (entry.label = joined([entry.label, String(index + 1)])));
+    set.forEach((entry, index) => add(entry, String(index + 1)));
   }
-  return new Map(entries.map(({ item, label }) => [item.id, label]));
+  return entries;
 }
+
+const toldApart = <T extends Named>(items: readonly T[], details: Detail<T>[]): Labels =>
+  new Map(withDetails(items, ({ name }) => name, details).map(({ item, label }) => [item.id, label]));
+
+/** By id, one more line for a row that would read the same as another; empty for the rest. */
+const extraLines = <T extends Named>(items: readonly T[], shownOf: (item: T) => (string | null)[]) =>
+  new Map(
+    withDetails(items, (item) => joined([item.name, ...shownOf(item)]), []).map(({ item, added }) => [
+      item.id,
+      added,
+    ]),
+  );
+
+export const beanRowExtras = (beans: readonly Bean[]) =>
+  extraLines(beans, (bean) => [bean.roaster, bean.origin, bean.roastDate]);
+
+export const recipeRowExtras = (recipes: readonly Recipe[]) =>
+  extraLines(recipes, (recipe) => [recipe.method, ratioText(recipe), recipe.status]);
+
+export const gearRowExtras = (gear: readonly Gear[]) => extraLines(gear, (item) => [item.type, item.model]);
 
 const roaster = (bean: Bean) => bean.roaster;
 const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);

@@ -2,7 +2,7 @@ import { gearOf, onlyGrinder, type UnitsAndGear } from './setup';
 import type { Cup, Gear } from './records';
 import { addTo, emptyTally, meanOf, type Tally } from './statistics';
 
-type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
+export type Combination = { grinder: Gear; dripper: Gear; tally: Tally };
 
 const CUPS_PER_PAIR = 2;
 

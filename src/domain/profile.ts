@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import type { Day } from './dates';
+import { isAhead, type Day } from './dates';
 import type { Cup } from './records';
 import { meanOf, talliesBy, type Tally } from './statistics';
 import { ATTRIBUTES } from './vocabulary';
@@ -24,8 +24,13 @@ export function cupsInPeriod(cups: readonly Cup[], period: Period, today: Day): 
   return (older < 0 ? cups : cups.slice(0, older)).filter(({ brew }) => brew.brewedAt < end);
 }
 
-/** The local months that have cups, oldest first, numbered year × 12 + month. */
-export function monthlyTallies(cups: readonly Cup[]): [month: number, tally: Tally][] {
+/**
+ * The local months that have a tasted cup, oldest first, numbered year × 12 + month.
+ * A cup that is dated in the future is in none of them until its time comes.
+ */
+export function tastedMonths(allCups: readonly Cup[]): { month: number; tally: Tally }[] {
+  const latest = allCups.findIndex(({ brew }) => !isAhead(brew.brewedAt));
+  const cups = latest < 0 ? [] : allCups.slice(latest);
   let month = 0;
   let monthStart: string | undefined;
   const tallies = talliesBy(cups, ({ brewedAt }) => {
@@ -36,7 +41,7 @@ export function monthlyTallies(cups: readonly Cup[]): [month: number, tally: Tal
     }
     return month;
   });
-  return [...tallies].reverse();
+  return [...tallies].flatMap(([month, tally]) => (tally.tasted > 0 ? { month, tally } : [])).reverse();
 }
 
 /** The most brewed beans; a tie goes to the one brewed last. */

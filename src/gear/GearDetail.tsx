@@ -19,6 +19,13 @@ export function GearDetail() {
   return gear ? <GearPage gear={gear} /> : <Absent />;
 }
 
+function consequenceOf(cupCount: number, recipeCount: number) {
+  const cups = cupCount > 0 && t('cups', { count: cupCount });
+  const recipes = recipeCount > 0 && t('recipes', { count: recipeCount });
+  const uses = cups && recipes ? t('gear.both', { cups, recipes }) : cups || recipes;
+  return uses ? t('gear.deleteBody', { uses }) : t('gear.deleteUnused');
+}
+
 function GearPage({ gear }: { gear: Gear }) {
   const { id } = gear;
   const cups = useCupsOf('gear', id);
@@ -32,20 +39,14 @@ function GearPage({ gear }: { gear: Gear }) {
         </Card>
       )}
       <TasteCard cups={cups} radar={false} />
-      <CombinationsCard gearId={id} />
+      <CombinationsCard gear={gear} />
     </>
   );
   return (
     <DetailScreen
       kind="equipment"
       id={id}
-      consequence={
-        cups &&
-        t('gear.deleteBody', {
-          cups: t('cups', { count: cups.length }),
-          recipes: t('recipes', { count: recipes.length }),
-        })
-      }
+      consequence={cups && consequenceOf(cups.length, recipes.length)}
       deletion={deleteGear(id)}
     >
       <List

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { GEAR_TYPES } from '../domain/vocabulary';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
+import { selectGearRowExtras } from '../store/labels';
 import { selectGear } from '../store/selectors';
 import { Button, RoundButton } from '../ui/Button';
 import { List, section } from '../ui/List';
@@ -14,6 +15,8 @@ const addGear = () => addRecord('equipment');
 
 export const GearScreen = memo(function GearScreen() {
   const gear = useAppSelector(selectGear);
+  const extras = useAppSelector(selectGearRowExtras);
+  const added = useAppSelector((state) => state.runtime.lastAdded.equipment);
   if (gear.length === 0) {
     return (
       <TabScreen title={t('tab.gear')}>
@@ -31,7 +34,12 @@ export const GearScreen = memo(function GearScreen() {
         title: t(`gearType.${type}`),
         key: ({ id }) => id,
         render: ({ id, name, model }) => (
-          <RowCard icon={type} title={name} lines={[model]} onPress={() => openRecord('equipment', id)} />
+          <RowCard
+            icon={type}
+            title={name}
+            lines={[model, extras.get(id)]}
+            onPress={() => openRecord('equipment', id)}
+          />
         ),
       },
     ),
@@ -41,7 +49,7 @@ export const GearScreen = memo(function GearScreen() {
       title={t('tab.gear')}
       action={<RoundButton icon="plus" label={t('action.addGear')} onPress={addGear} />}
     >
-      <List sections={groups} />
+      <List sections={groups} reveal={added} />
     </TabScreen>
   );
 });

@@ -11,10 +11,10 @@ import { Page, TabScreen } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
 import { EmptyState, Loading } from '../ui/states';
 import { Text } from '../ui/Text';
+import { openSettings } from '../widgets/routes';
 import { TasteRadar } from '../widgets/TasteRadar';
 import { MonthlyCard } from './MonthlyCard';
 import { TopBeansCard } from './TopBeansCard';
-import { openSettings } from '../widgets/routes';
 
 export const ProfileScreen = memo(function ProfileScreen() {
   const cups = useAppSelector(selectAllCups);
@@ -52,10 +52,13 @@ function PeriodCard({ cups }: { cups: readonly Cup[] }) {
         labelOf={(value) => t(`profile.period.${value}`)}
         onChange={setPeriod}
       />
-      {tally.count > 0 && <TasteRadar tally={tally} />}
-      <Text variant="caption" center>
-        {tally.count > 0 ? t('cups', { count: tally.count }) : t('profile.emptyPeriod')}
-      </Text>
+      {tally.count > 0 ? (
+        <TasteRadar tally={tally} />
+      ) : (
+        <Text variant="caption" center>
+          {t('profile.emptyPeriod')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -2,22 +2,22 @@ import type { Cup } from '../domain/records';
 import { SHARED_TRAIT_MEAN, sharedTraits, TOP_BEANS, topBeans } from '../domain/profile';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
-import { selectBeans } from '../store/selectors';
+import { selectBeanLabels } from '../store/labels';
 import { Fact } from '../ui/facts';
 import { Card } from '../ui/layout';
 import { TasteOverlay } from '../widgets/TasteRadar';
 
 export function TopBeansCard({ cups }: { cups: readonly Cup[] }) {
-  const beans = new Map(useAppSelector(selectBeans).map((bean) => [bean.id, bean]));
-  const top = topBeans(cups, (id) => beans.get(id));
+  const labels = useAppSelector(selectBeanLabels);
+  const top = topBeans(cups, (id) => labels.get(id));
   const traits = sharedTraits(top.map(({ tally }) => tally)).map((trait) => t(`attribute.${trait}`));
   return (
     <Card title={t('profile.topBeans')} testID="top-beans">
-      <TasteOverlay profiles={top.map(({ bean, tally }) => ({ name: bean.name, tally }))} />
+      <TasteOverlay profiles={top.map(({ bean, tally }) => ({ name: bean, tally }))} />
       <Fact
         label={t('profile.sharedTraits')}
         value={
-          top.length < TOP_BEANS
+          top.filter(({ tally }) => tally.tasted > 0).length < TOP_BEANS
             ? t('profile.needThree')
             : traits.join(', ') || t('profile.noSharedTraits', { mean: SHARED_TRAIT_MEAN })
         }

@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import type { Recipe } from '../domain/records';
 import { STATUSES, type Status } from '../domain/vocabulary';
 import { t } from '../i18n';
 import { useAppSelector } from '../store/hooks';
@@ -15,7 +16,7 @@ const addRecipe = () => addRecord('recipes');
 
 export const RecipesScreen = memo(function RecipesScreen() {
   const recipes = useAppSelector(selectRecipes);
-  const [filter, setFilter] = useState<Status | 'all'>('all');
+  const added = useAppSelector((state) => state.runtime.lastAdded.recipes);
   if (recipes.length === 0) {
     return (
       <TabScreen title={t('tab.recipes')}>
@@ -31,9 +32,19 @@ export const RecipesScreen = memo(function RecipesScreen() {
       <RoundButton icon="plus" label={t('action.addRecipe')} onPress={addRecipe} />
     </>
   );
-  const shown = recipes.filter(({ status }) => filter === 'all' || status === filter);
   return (
     <TabScreen title={t('tab.recipes')} action={actions}>
+      <Book key={added} recipes={recipes} added={added} />
+    </TabScreen>
+  );
+});
+
+/** Starts afresh for each new recipe, so that no filter hides it. */
+function Book({ recipes, added }: { recipes: readonly Recipe[]; added?: string }) {
+  const [filter, setFilter] = useState<Status | 'all'>('all');
+  const shown = recipes.filter(({ status }) => filter === 'all' || status === filter);
+  return (
+    <>
       <Controls>
         <Segments
           value={filter}
@@ -42,7 +53,12 @@ export const RecipesScreen = memo(function RecipesScreen() {
           onChange={setFilter}
         />
       </Controls>
-      <List sections={[recipeSection(shown)]} showing={filter} empty={t('recipe.noneInStatus')} />
-    </TabScreen>
+      <List
+        sections={[recipeSection(shown)]}
+        reveal={added}
+        showing={filter}
+        empty={t('recipe.noneInStatus')}
+      />
+    </>
   );
-});
+}

@@ -35,7 +35,11 @@ export function Tabs() {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View pointerEvents="box-none" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
+    <View
+      pointerEvents="box-none"
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+    >
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
         {TABS.map(([name, icon], index) => {
           const current = index === state.index;
@@ -61,7 +65,16 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center' },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
+    alignItems: 'center',
+  },
+  // Rows go behind the bar's upper half, and do not come out again beneath it.
+  ground: { ...StyleSheet.absoluteFill, top: size.tabBar / 2, backgroundColor: color.page },
   bar: {
     flexDirection: 'row',
     width: '100%',

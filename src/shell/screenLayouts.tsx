@@ -29,7 +29,10 @@ function sleeper(store: Store) {
   return { store: { ...store, subscribe }, wake };
 }
 
-/** Hidden tabs stay mounted. Without this, each save would redo all of their statistics. */
+/**
+ * Hidden tabs stay mounted. Without this, each save would redo all of their statistics.
+ * `freezeOnBlur` would not help: it stops a screen's drawing but not its selectors, and nothing in a browser.
+ */
 function WhileCurrent({ route, children }: Props) {
   const root = useAppStore();
   const [{ store, wake }] = useState(() => sleeper(root));

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { beanLabels, gearLabels, recipeLabels } from '../domain/choices';
+import { beanLabels, beanRowExtras, gearRowExtras, recipeLabels, recipeRowExtras } from '../domain/choices';
 import { selectBeans, selectGear, selectRecipes } from './selectors';
 
 // Each live record's name, with what tells it apart where another shares that name.
@@ -8,4 +8,8 @@ const LAST = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 export const selectBeanLabels = createSelector([selectBeans], beanLabels, LAST);
 export const selectRecipeLabels = createSelector([selectRecipes], recipeLabels, LAST);
-export const selectGearLabels = createSelector([selectGear], gearLabels, LAST);
+
+// A row has room for more than a name, so it needs less added.
+export const selectBeanRowExtras = createSelector([selectBeans], beanRowExtras, LAST);
+export const selectRecipeRowExtras = createSelector([selectRecipes], recipeRowExtras, LAST);
+export const selectGearRowExtras = createSelector([selectGear], gearRowExtras, LAST);

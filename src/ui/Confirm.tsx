@@ -16,13 +16,15 @@ type Props = {
   cancel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** What would be lost is not known yet, so it cannot be confirmed. */
+  waiting?: boolean;
   /** A third way out, which loses nothing. */
   extra?: { label: string; onPress: () => void };
 };
 
 /** Asks before something is lost. It shows for as long as it is rendered. */
 export function Confirm(props: Props) {
-  const { title, body, confirm, cancel = t('action.cancel'), onConfirm, onCancel, extra } = props;
+  const { title, body, confirm, cancel = t('action.cancel'), onConfirm, onCancel, waiting, extra } = props;
   const { top, bottom } = useSafeAreaInsets();
   // In points: on iOS, Paper's dialog is two nested views, and a percentage would be of its own content.
   const maxHeight = useWindowDimensions().height - top - bottom - 2 * space.xxl;
@@ -42,7 +44,13 @@ export function Confirm(props: Props) {
           <Wrap>
             {extra && <Button kind="soft" {...extra} style={styles.extra} />}
             <Button kind="outline" label={cancel} onPress={onCancel} style={layout.grow} />
-            <Button kind="destroy" label={confirm} onPress={onConfirm} style={layout.grow} />
+            <Button
+              kind="destroy"
+              label={confirm}
+              disabled={waiting}
+              onPress={onConfirm}
+              style={layout.grow}
+            />
           </Wrap>
         </View>
       </Dialog>

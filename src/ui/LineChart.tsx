@@ -1,55 +1,91 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { chart, color, radius, size } from './theme';
+import { useRef } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { chart, color, font, size } from './theme';
 
-const { width, height, inset, markersUpTo } = chart.line;
+const { width, height, inset, scaleWidth, markersUpTo } = chart.line;
+const { fontSize } = chart.radar;
 
 type Props = {
-  /** In order of x, which is a whole number. Where an x is missing, the line has a gap. */
-  points: { x: number; y: number }[];
+  /** Whole numbers, rising. Where one is missing, the lines have a gap. */
+  xs: number[];
+  /** The line to read: a value for each x. */
+  line: number[];
+  /** Drawn faintly behind it. */
+  otherLines: number[][];
   range: { min: number; max: number };
+  /** The index of the x that is marked. A tap chooses the nearest. */
+  chosen: number;
+  onChoose: (index: number) => void;
   description: string;
 };
 
-export function LineChart({ points, range, description }: Props) {
-  const first = points[0]?.x ?? 0;
-  const span = (points.at(-1)?.x ?? 0) - first;
-  const left = (x: number) => (span === 0 ? width / 2 : inset + ((x - first) / span) * (width - 2 * inset));
-  const top = (y: number) => inset + ((range.max - y) / (range.max - range.min)) * (height - 2 * inset);
-
-  let line = '';
-  let markers = '';
-  points.forEach(({ x, y }, index) => {
-    const at = `${left(x).toFixed(1)} ${top(y).toFixed(1)}`;
-    const continues = points[index - 1]?.x === x - 1;
-    line += (continues ? 'L' : 'M') + at;
-    // Over years, only a month that stands alone needs a dot to be seen.
-    if (span < markersUpTo || (!continues && points[index + 1]?.x !== x + 1)) markers += `M${at}h0.01`;
+export function LineChart({ xs, line, otherLines, range, chosen, onChoose, description }: Props) {
+  const first = xs[0] ?? 0;
+  const span = (xs.at(-1) ?? 0) - first;
+  const lefts = xs.map((x) => {
+    const along = span === 0 ? 0.5 : (x - first) / span;
+    return scaleWidth + inset + along * (width - scaleWidth - 2 * inset);
   });
-  const grid = [range.min, (range.min + range.max) / 2, range.max].map((y) => `M0 ${top(y)}H${width}`);
-  const pen = {
-    fill: 'none',
-    stroke: color.accent,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  } as const;
+  const top = (y: number) => inset + ((range.max - y) / (range.max - range.min)) * (height - 2 * inset);
+  const at = (y: number, index: number) => `${lefts[index]?.toFixed(1)} ${top(y).toFixed(1)}`;
+  const continues = (index: number) => xs[index - 1] === xs[index]! - 1;
+  const pathOf = (ys: number[]) =>
+    ys.map((y, index) => (continues(index) ? 'L' : 'M') + at(y, index)).join('');
+  const dotsOf = (ys: number[], isDotted: (index: number) => boolean) =>
+    ys.map((y, index) => (isDotted(index) ? `M${at(y, index)}h0.01` : '')).join('');
+  const standsAlone = (index: number) => !continues(index) && !continues(index + 1);
+  const scale = Array.from({ length: range.max - range.min + 1 }, (_, step) => range.min + step);
+
+  const drawnWidth = useRef(width);
+  function choose({ nativeEvent }: GestureResponderEvent) {
+    const distances = lefts.map((left) =>
+      Math.abs(left - (nativeEvent.locationX * width) / drawnWidth.current),
+    );
+    onChoose(distances.indexOf(Math.min(...distances)));
+  }
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <Path d={grid.join('')} stroke={color.inset} />
-        <Path testID="chart-line" d={line} {...pen} strokeWidth={size.border} />
-        <Path d={markers} {...pen} strokeWidth={chart.marker * 2} />
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={({ nativeEvent }) => (drawnWidth.current = nativeEvent.layout.width)}
+      // A browser's press does not say where it was.
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={choose}
+      style={styles.frame}
+    >
+      <Svg pointerEvents="none" width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <Path
+          testID="chart-mark"
+          d={`M${lefts[chosen]?.toFixed(1)} ${inset}V${height - inset}`}
+          {...pen(color.highlight, 2 * inset)}
+        />
+        <Path d={scale.map((y) => `M${scaleWidth} ${top(y)}H${width}`).join('')} stroke={color.inset} />
+        {scale.map((y) => (
+          <SvgText key={y} x={0} y={top(y) + fontSize * 0.35} {...numeral}>
+            {y}
+          </SvgText>
+        ))}
+        <Path
+          d={otherLines.map((ys) => pathOf(ys) + dotsOf(ys, standsAlone)).join('')}
+          {...pen(color.line, size.border)}
+        />
+        <Path testID="chart-line" d={pathOf(line)} {...pen(color.accent, chart.stroke)} />
+        <Path
+          // Over years, a dot on every point would hide the line.
+          d={dotsOf(line, (index) => span < markersUpTo || standsAlone(index) || index === chosen)}
+          {...pen(color.accent, 2 * chart.marker)}
+        />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    width: '100%',
-    aspectRatio: width / height,
-    borderRadius: radius.field / 2,
-    backgroundColor: color.page,
-  },
-});
+const pen = (stroke: string, strokeWidth: number) =>
+  ({ fill: 'none', stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' }) as const;
+
+const numeral = { fontSize, fontFamily: font.regular, fill: color.secondary };
+
+const styles = StyleSheet.create({ frame: { width: '100%', aspectRatio: width / height } });

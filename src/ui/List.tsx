@@ -1,41 +1,28 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, VirtualizedList } from 'react-native';
+import { Platform, SectionList, StyleSheet, View } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
 import { usePagePadding } from './Screen';
 import { Text } from './Text';
 import { space, type } from './theme';
-import { useReveal } from './useReveal';
+import { scrollToTop, useReveal } from './useReveal';
 
 /** Enough to fill a large phone. Under a tall header, rows start below the screen. */
-const FIRST_ROWS = { plain: 8, underHeader: 2 };
+const FIRST_CELLS = { plain: 11, underHeader: 2 };
 /** In screens: what is shown, and two more on either side. */
 const WINDOW = 5;
 
-type Entry = { key: string; render: () => ReactElement };
+type Rows<T> = { key: (item: T) => string; render: (item: T, index: number) => ReactElement; title?: string };
 
-/** Entries are made when asked for, so a list costs only what is near the screen. */
-type Section = { count: number; at: (index: number) => Entry; indexOf: (key: string) => number };
+export const section = <T,>(name: string, data: readonly T[], { key, render, title }: Rows<T>) => ({
+  key: name,
+  title,
+  data,
+  // One list holds sections of different records.
+  keyExtractor: (item: unknown) => key(item as T),
+  renderItem: ({ item, index }: { item: unknown; index: number }) => render(item as T, index),
+});
 
-export function section<T>(
-  name: string,
-  items: readonly T[],
-  row: { key: (item: T) => string; render: (item: T, index: number) => ReactElement; title?: string },
-): Section {
-  const headings = row.title && items.length > 0 ? 1 : 0;
-  return {
-    count: headings + items.length,
-    at(position) {
-      const index = position - headings;
-      const item = items[index];
-      if (item === undefined) return { key: name, render: () => <ListHeading>{row.title}</ListHeading> };
-      return { key: `${name} ${row.key(item)}`, render: () => row.render(item, index) };
-    },
-    indexOf(key) {
-      const index = items.findIndex((item) => row.key(item) === key);
-      return index < 0 ? index : headings + index;
-    },
-  };
-}
+type Section = ReturnType<typeof section<unknown>>;
 
 export const ListHeading = ({ children }: { children: ReactNode }) => (
   <PaperList.Subheader role="heading" numberOfLines={undefined} style={styles.heading}>
@@ -43,21 +30,18 @@ export const ListHeading = ({ children }: { children: ReactNode }) => (
   </PaperList.Subheader>
 );
 
-const countOf = (sections: Section[]) => sections.reduce((sum, { count }) => sum + count, 0);
+const renderHeading = ({ section: { title } }: { section: Section }) =>
+  title ? <ListHeading>{title}</ListHeading> : null;
 
-function entryAt([first, ...rest]: Section[], index: number): Entry {
-  return rest.length === 0 || index < first!.count ? first!.at(index) : entryAt(rest, index - first!.count);
-}
-
-function indexIn(sections: Section[], key: string) {
-  for (const [position, { indexOf }] of sections.entries()) {
-    const index = indexOf(key);
-    if (index >= 0) return countOf(sections.slice(0, position)) + index;
+/** Where a row is. The list gives each section a cell for its heading and one for a footer, drawn or not. */
+function placeIn(sections: Section[], key: string) {
+  let rowsBefore = 0;
+  for (const [position, { data, keyExtractor }] of sections.entries()) {
+    const index = data.findIndex((item) => keyExtractor(item) === key);
+    if (index >= 0) return { row: rowsBefore + index, cell: rowsBefore + index + 2 * position + 1 };
+    rowsBefore += data.length;
   }
-  return -1;
 }
-
-const renderItem = ({ item }: { item: Entry }) => item.render();
 
 type Props = {
   sections: Section[];
@@ -74,23 +58,23 @@ type Props = {
 };
 
 export function List({ sections, header, empty, showing, reveal, footerRoom = 0 }: Props) {
-  const list = useRef<VirtualizedList<Entry>>(null);
+  const list = useRef<SectionList<unknown, Section>>(null);
+  const filled = sections.filter(({ data }) => data.length > 0);
   const shown = useRef(showing);
   useEffect(() => {
-    if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (shown.current !== showing) scrollToTop(list.current);
     shown.current = showing;
   }, [showing]);
-  const { generation, seeking } = useReveal(list, reveal, (key) => indexIn(sections, key));
+  const { generation, seeking } = useReveal(list, reveal, (key) => placeIn(filled, key));
   const padding = usePagePadding();
   return (
-    <VirtualizedList
+    <SectionList
       key={generation}
       ref={list}
-      data={sections}
-      getItemCount={countOf}
-      getItem={entryAt}
-      renderItem={renderItem}
-      initialNumToRender={header ? FIRST_ROWS.underHeader : FIRST_ROWS.plain}
+      sections={filled}
+      renderSectionHeader={renderHeading}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={header ? FIRST_CELLS.underHeader : FIRST_CELLS.plain}
       windowSize={WINDOW}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={

@@ -1,7 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { layout } from './layout';
 import { color, growth, radius, size, space, type } from './theme';
+
+/** Under this width, five filters fit on a line only in smaller type. */
+const NARROW = 350;
 
 type Props<T> = {
   value: T;
@@ -11,6 +14,7 @@ type Props<T> = {
 };
 
 export function Segments<T extends string>({ value, values, labelOf, onChange }: Props<T>) {
+  const isNarrow = useWindowDimensions().width < NARROW;
   return (
     <ScrollView
       horizontal
@@ -29,7 +33,7 @@ export function Segments<T extends string>({ value, values, labelOf, onChange }:
           checkedColor: color.accent,
           uncheckedColor: color.secondary,
           labelMaxFontSizeMultiplier: growth.figure,
-          labelStyle: styles.label,
+          labelStyle: [styles.label, isNarrow && styles.small],
           style: [styles.segment, option === value && styles.chosen],
         }))}
       />
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: color.card },
   // Paper pads each side by 16, which five filters on one line cannot afford.
-  label: { ...type.label, paddingVertical: space.xs, marginHorizontal: -space.sm, maxWidth: size.page },
+  label: { ...type.label, paddingVertical: space.xs, marginHorizontal: -space.md, maxWidth: size.page },
+  small: { fontSize: type.small.fontSize },
 });

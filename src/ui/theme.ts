@@ -102,6 +102,6 @@ export const chart = {
     small: 280,
     large: 364,
   },
-  line: { width: 320, height: 60, inset: 6, markersUpTo: 24 },
+  line: { width: 320, height: 150, inset: 8, scaleWidth: 16, markersUpTo: 24 },
   swatch: { width: 28, height: 10 },
 };

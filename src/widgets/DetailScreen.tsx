@@ -43,10 +43,11 @@ export function DetailScreen({ kind, id, consequence, deletion, children }: Prop
   return (
     <StackScreen title={t(`${WORDS[kind]}.title`)} home={HOME[kind]} action={actions}>
       {children}
-      {asking && consequence !== null && (
+      {asking && (
         <Confirm
           title={t(`${WORDS[kind]}.deleteTitle`)}
-          body={consequence}
+          body={consequence ?? t('counting')}
+          waiting={consequence === null}
           confirm={t('action.delete')}
           onCancel={() => setAsking(false)}
           onConfirm={() => {

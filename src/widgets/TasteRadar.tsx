@@ -14,7 +14,7 @@ const inWords = (figureOf: (attribute: Attribute) => string) =>
   ATTRIBUTES.map((axis) => `${nameOf(axis)} ${figureOf(axis)}`).join(', ');
 
 /** How many cups a radar rests on. */
-const basisOf = ({ count, tasted }: Tally) =>
+export const basisOf = ({ count, tasted }: Tally) =>
   tasted === count ? t('cups', { count }) : t('taste.basisOf', { tasted, cups: t('cups', { count }) });
 
 const HowToFill = () => (
@@ -68,12 +68,10 @@ export function TasteOverlay({ profiles }: { profiles: Profile[] }) {
       {profiles.map(({ name, tally }, index) => (
         <View key={index} style={layout.row}>
           <Swatch index={index} />
-          <Text variant="label" style={layout.fill}>
-            {name}
-          </Text>
-          <Text variant="caption" style={layout.rigid}>
-            {tally.count > 0 ? basisOf(tally) : t('taste.noCups')}
-          </Text>
+          <View style={layout.fill}>
+            <Text variant="label">{name}</Text>
+            <Text variant="caption">{tally.count > 0 ? basisOf(tally) : t('taste.noCups')}</Text>
+          </View>
         </View>
       ))}
       {drawn.length > 0 ? <AverageTable profiles={profiles} /> : <HowToFill />}

@@ -71,5 +71,5 @@ export const entries = (built) =>
 export function combinationsDiary() {
   const [bag, a, b, x] = [bean('Ridge'), gear('A', 'grinder'), gear('B', 'grinder'), gear('X', 'dripper')];
   const cup = (grinder, overall) => brew(bag, { overall, gear: [grinder, x] });
-  return { a, x, all: [bag, a, b, x, cup(b, 3), cup(b, 3), cup(a, 4), cup(a, 5)] };
+  return { a, b, x, all: [bag, a, b, x, cup(b, 3), cup(b, 3), cup(a, 4), cup(a, 5)] };
 }
