@@ -9,6 +9,8 @@ const newest = (name) => diary.findLast(({ collection }) => collection === name)
 const SCREENS = {
   brews: '/',
   'brew-editor': `/brew/new?again=${newest('brews')}`,
+  brew: `/brew/${newest('brews')}`,
+  bean: `/bean/${newest('beans')}`,
   recipe: `/recipe/${newest('recipes')}`,
   compare: `/compare?a=${newest('recipes')}`,
   beans: '/beans',

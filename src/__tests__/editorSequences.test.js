@@ -1,5 +1,6 @@
 // Plays random sequences in the brew editor. SEQUENCES=500 plays more.
 import * as fc from 'fast-check';
+import { RANGE, within } from '../domain/limits';
 import {
   choose,
   field,
@@ -65,7 +66,7 @@ const PLAY = {
   async ratio(text) {
     const { Dose } = shown();
     await fill({ Ratio: text });
-    return { set: number(Dose) > 0 ? ['Water'] : [] };
+    return { set: within(number(Dose), RANGE.doseG) ? ['Water'] : [] };
   },
   async ratioCleared() {
     fireEvent(field('Ratio'), 'focus');
@@ -151,11 +152,11 @@ async function play(steps) {
   await wait();
 }
 
-test('nothing typed is lost or changed unasked, and Save stores what is shown', async () => {
-  const numRuns = Number(process.env.SEQUENCES ?? 12);
-  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 20 }), play), {
-    seed: 20270106,
-    numRuns,
-    endOnFailure: true,
-  });
-}, 3_600_000);
+const numRuns = Number(process.env.SEQUENCES ?? 15);
+const sequences = fc.array(step, { minLength: 12, maxLength: 20 });
+
+test(
+  'nothing typed is lost or changed unasked, and Save stores what is shown',
+  () => fc.assert(fc.asyncProperty(sequences, play), { seed: 20270106, numRuns, endOnFailure: true }),
+  numRuns * 30_000,
+);
