@@ -79,6 +79,30 @@ test('unsaved values are back after a reload, and Steps grows with its text', as
   ).toBeLessThanOrEqual(1);
 });
 
+test('a cup that is kept for later, or saved, is in view however far the list was scrolled', async ({
+  page,
+  app,
+}) => {
+  const [old, fresh] = [bean('Old'), bean('Fresh')];
+  await app.open('/', old, fresh, brew(old), ...Array.from({ length: 12 }, () => brew(fresh)));
+  const again = app.byId('brew-row').filter({ hasText: 'Old' }).getByRole('button', { name: 'Brew again' });
+  for (const [ending, row] of [
+    ['Keep for later', 'draft-row'],
+    ['Save', 'brew-row'],
+  ]) {
+    await expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 5000);
+      await expect(again).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await again.click();
+    await app.tap('Overall 5 of 5');
+    await app.tap(ending);
+    await expect(app.byId(row).first()).toContainText('Old');
+    await expect(app.byId(row).first()).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the first field with a problem scrolls into view, up or down', async ({ page, app }) => {
   const bag = bean('Ridge');
   await app.open('/', bag, brew(bag));

@@ -1,3 +1,4 @@
+import storedDrafts from './fixtures/drafts.json';
 import {
   choose,
   confirm,
@@ -199,4 +200,31 @@ test('a cup is saved and its draft dropped in one write, so that no moment has b
   await tap('Save');
   await wait(300);
   expect([...moments]).toEqual(['2 cups, draft false']);
+});
+
+// The fixture is what release 1.1.0 wrote. Every later release must open it; never regenerate it.
+test('stored drafts open whole', async () => {
+  today('2027-01-06T12:00');
+  await seed(bean('Ridge'));
+  query(`INSERT INTO records VALUES ('meta', 'drafts', NULL, 0, ?)`, [JSON.stringify(storedDrafts)]);
+  await launch();
+  await tap('Resume', { nth: 0 });
+  expect([valueOf('Name'), valueOf('Weight')]).toEqual(['Half done', '12 oz']);
+  await tap('Save');
+  await tap('Resume');
+  await tap('Undo');
+  await choose('Bean', 'Ridge');
+  await fill({ Minutes: '3' });
+  await tap('Overall 4 of 5');
+  await tap('Save');
+  expect(stored('brews')).toMatchObject([
+    {
+      doseG: 17.5,
+      waterG: 280,
+      grind: '16',
+      body: 5,
+      notes: 'Still hot',
+      brewedAt: expect.stringMatching(/^2027-01-05T08:15/),
+    },
+  ]);
 });

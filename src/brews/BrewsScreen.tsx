@@ -20,6 +20,10 @@ const DRAFTS = section('drafts', ['all'], { key: (name) => name, render: () => <
 export const BrewsScreen = memo(function BrewsScreen() {
   const cups = useAppSelector((state) => state.diary.timeline);
   const added = useAppSelector((state) => state.runtime.lastAdded.brews);
+  // A cup that is kept for later takes the list to its top, where it waits.
+  const kept = useAppSelector(
+    ({ drafts }) => Object.values(drafts).filter(({ params }) => params.kept).length,
+  );
   const attention = useAppSelector(selectNeedsAttention) && (
     <Controls>
       <Notice text={t('sync.attention')}>
@@ -57,7 +61,7 @@ export const BrewsScreen = memo(function BrewsScreen() {
   return (
     <TabScreen title={t('tab.index')}>
       {attention}
-      <List sections={[DRAFTS, timeline]} reveal={added} footerRoom={size.floating} />
+      <List sections={[DRAFTS, timeline]} showing={String(kept)} reveal={added} footerRoom={size.floating} />
       <FloatingButton icon="plus" label={t('action.logBrew')} onPress={logBrew} />
     </TabScreen>
   );
