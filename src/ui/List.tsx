@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, SectionList, StyleSheet, View } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
@@ -61,11 +62,16 @@ export function List({ sections, header, empty, showing, reveal, footerRoom = 0 
   const list = useRef<SectionList<unknown, Section>>(null);
   const filled = sections.filter(({ data }) => data.length > 0);
   const shown = useRef(showing);
+  // A covered list has no layout in a browser.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (shown.current !== showing) scrollToTop(list.current);
+    if (!isFocused || shown.current === showing) return;
+    scrollToTop(list.current);
     shown.current = showing;
-  }, [showing]);
-  const { generation, seeking } = useReveal(list, reveal, (key) => placeIn(filled, key));
+  }, [isFocused, showing]);
+  const { generation, seeking } = useReveal(list, reveal, (key) =>
+    isFocused ? placeIn(filled, key) : undefined,
+  );
   const padding = usePagePadding();
   return (
     <SectionList

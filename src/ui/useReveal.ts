@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { SectionList } from 'react-native';
 
@@ -32,8 +31,7 @@ export function useReveal(
   const [reached, setReached] = useState<string>();
   const missed = useRef(false);
 
-  // A covered list has no layout in a browser.
-  const found = useIsFocused() && key !== undefined && key !== asked.key && placeOf(key);
+  const found = key !== undefined && key !== asked.key && placeOf(key);
   if (found) {
     const isFar = found.row > NEAR_TOP;
     setAsked({ key, isFar, generation: asked.generation + (isFar ? 1 : 0) });
