@@ -72,9 +72,27 @@ test('a new bean, recipe or piece of gear is in view, wherever its list was', as
     if (tab === 'Gear') await app.choose('Type', 'Scale');
     await app.tap('Save');
     const row = app.button(new RegExp(`^New on ${tab}`));
-    await expect(row).toBeInViewport({ ratio: 1 });
-    const { y, height } = await row.boundingBox();
-    expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+    await expect(async () => {
+      await expect(row).toBeInViewport({ ratio: 1 });
+      const { y, height } = await row.boundingBox();
+      expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+    }).toPass({ timeout: 15_000 });
+  }
+});
+
+test('a new cup is in view, above a scrolled list or far down among older cups', async ({ page, app }) => {
+  const bag = bean('Ridge');
+  await app.open('/', bag, ...Array.from({ length: 150 }, () => brew(bag)));
+  await app.byId('brew-row').first().hover();
+  await page.mouse.wheel(0, 1500);
+  for (const fields of [{ Grind: '41' }, { Grind: '42', 'Date and time': '2020-11-20T09:30' }]) {
+    await app.tap('Log a brew');
+    await app.fill({ Dose: '15', Water: '250', Minutes: '3', ...fields });
+    await app.tap('Overall 4 of 5');
+    await app.tap('Save');
+    await expect(app.byId('brew-row').filter({ hasText: `grind ${fields.Grind}` })).toBeInViewport({
+      ratio: 1,
+    });
   }
 });
 

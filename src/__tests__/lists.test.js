@@ -75,6 +75,16 @@ describe('records of one name are told apart', () => {
     ]);
   });
 
+  test('in chips and Compare', async () => {
+    const kit = [gear('V60', 'dripper'), gear('V60', 'filter')];
+    const [a, b] = kit.map((item) => recipe('Daily', { gear: [item] }));
+    await seed(...kit, a, b);
+    await launch(`/compare?a=${a.id}&b=${b.id}`);
+    expect(screen.getByTestId('compare-row-equipment')).toHaveTextContent(/V60 · Dripper.*V60 · Filter/);
+    await go('/recipe/new');
+    expect(screen.getAllByRole('checkbox').map(textOf)).toEqual(['V60 · Dripper', 'V60 · Filter']);
+  });
+
   test('in Combinations and Top beans', async () => {
     const bags = ['Hill', 'Harbour'].map((roaster) => bean('Ridge', { roaster }));
     const cones = ['01', '02'].map((model) => gear('V60', 'dripper', { model }));
