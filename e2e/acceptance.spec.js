@@ -62,7 +62,7 @@ test('4 and 5: a recipe shows its ratio and prefills a cup, which survives a rel
   await app.tap('Save');
   await expect(app.byId('brew-row')).toContainText('Ridge');
 
-  await page.reload();
+  await page.goto('/');
   await app.tap(/Ridge/);
   await app.sees('95 °C');
   await expect(page.getByRole('img', { name: /Aroma 5/ })).toBeVisible();

@@ -37,6 +37,7 @@ test('a cup typed as 18 / 36.4 in 27.3 s is there after a reload', async ({ page
   await app.tap('Overall 4 of 5');
   await app.tap('Save');
   await expect(app.byId('brew-row')).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(app.byId('brew-row')).toContainText(/18 → 36\.4 g.*1:2\.0.*0:27/);
   await expect(app.byId('draft-row')).toHaveCount(0);
