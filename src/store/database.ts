@@ -5,6 +5,7 @@ import { parseJson } from './json';
 const FORMAT = 1;
 const NEWEST_BREWS = 20;
 const PAGE = 1000;
+const HISTORY_ROWS = 2000;
 
 export class NewerDatabaseError extends Error {}
 
@@ -44,7 +45,7 @@ const FIRST_SCREEN = `
 
 // The plus keeps SQLite walking the page's own rows rather than the index of collections.
 const IN_HISTORY_PAGE = `
-  +collection IN ('brews', 'brewEquipment') AND rowid > ?1 * ${PAGE} AND rowid <= (?1 + 1) * ${PAGE}`;
+  +collection IN ('brews', 'brewEquipment') AND rowid > ?1 * ${HISTORY_ROWS} AND rowid <= (?1 + 1) * ${HISTORY_ROWS}`;
 
 const HISTORY_PAGE = `
   SELECT count(*) AS rowCount,
@@ -100,7 +101,7 @@ export async function openDatabase(name: string) {
     isEmpty: async () => (await db.getAllAsync(`${SELECT} WHERE collection != 'meta' LIMIT 1`)).length === 0,
     async pageCount() {
       const [table] = await db.getAllAsync<{ end: number | null }>('SELECT max(rowid) AS "end" FROM records');
-      return Math.ceil((table?.end ?? 0) / PAGE);
+      return Math.ceil((table?.end ?? 0) / HISTORY_ROWS);
     },
     historyPage: async (page: number) => (await db.getAllAsync<HistoryPage>(HISTORY_PAGE, page))[0]!,
     /** The same page row by row, for telling which of its rows are damaged. */

@@ -6,7 +6,7 @@ import { intactRecords } from './historyPage';
 import { historyLoaded, rowsLoaded, type Command, type State, type UnreadableRow } from './state';
 
 /** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */
-const PAGES_AHEAD = 4;
+const PAGES_AHEAD = 3;
 
 function readRows(rows: Row[], unreadable: UnreadableRow[] = []) {
   const records: SyncRecord[] = [];

@@ -50,15 +50,16 @@ test('a page read before a write cannot undo it', async () => {
 });
 
 test('damage anywhere in a long history costs only the damaged rows', async () => {
-  const cups = cupsOf(3000);
+  const cups = cupsOf(6000);
   const store = await opened(entries([bag, mill, ...cups]));
+  // Each on a page of its own, so that none hides behind another.
   const damage = [
     [cups[1], '{"id":'],
-    [cups[600], JSON.stringify({ ...cups[600].record, overall: 9 })],
-    [cups[1100], `${JSON.stringify(cups[1100].record)},${JSON.stringify(brew(bag).record)}`],
-    [cups[1600], 'null'],
-    [cups[2100], ''],
-    [cups[2999].links[0], JSON.stringify({ ...cups[2999].links[0].record, equipmentId: 7 })],
+    [cups[1100], JSON.stringify({ ...cups[1100].record, overall: 9 })],
+    [cups[2100], `${JSON.stringify(cups[2100].record)},${JSON.stringify(brew(bag).record)}`],
+    [cups[3100], 'null'],
+    [cups[4100], ''],
+    [cups[5999].links[0], JSON.stringify({ ...cups[5999].links[0].record, equipmentId: 7 })],
   ];
   for (const [{ id }, body] of damage) query('UPDATE records SET body = ? WHERE id = ?', [body, id]);
   await store.dispatch(loadWholeDiary());
@@ -69,9 +70,9 @@ test('damage anywhere in a long history costs only the damaged rows', async () =
       .map(({ id }) => id)
       .sort(),
   ).toEqual(damage.map(([{ id }]) => id).sort());
-  expect(diary.timeline).toHaveLength(2995);
+  expect(diary.timeline).toHaveLength(5995);
   expect(diary.timeline.filter(({ gearIds }) => gearIds.length !== 1)).toEqual([
-    findCup(diary, cups[2999].id),
+    findCup(diary, cups[5999].id),
   ]);
   for (const [{ id }, body] of damage)
     expect(query('SELECT body FROM records WHERE id = ?', [id])).toEqual([{ body }]);
@@ -103,7 +104,7 @@ const ODD_VALUES = [
 test('the quick check of history takes exactly the rows that the schemas leave as they are', () => {
   const [cup, link] = entries([brew(bag, { gear: [mill], notTasted: true })]);
   const cases = [cup, link, deletion(cup), deletion(link)].flatMap(({ collection, record }) =>
-    [...Object.keys(record), 'laterField'].flatMap((field) =>
+    [...Object.keys(record), 'afterWipe', 'joinedAt', 'laterField'].flatMap((field) =>
       ODD_VALUES.map((value) => ({ collection, body: JSON.stringify({ ...record, [field]: value }) })),
     ),
   );
