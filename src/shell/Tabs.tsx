@@ -1,4 +1,5 @@
 import { Tabs as RouterTabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { t } from '../i18n';
@@ -41,28 +42,33 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
-        {TABS.map(([name, icon], index) => {
-          const current = index === state.index;
-          return (
-            <Press
-              key={name}
-              // iOS has no trait for a tab, and VoiceOver would not call it tappable.
-              role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              aria-selected={current}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, current && styles.current]}
-            >
-              <Icon name={icon} tint={current ? color.accent : color.secondary} />
-              <Text variant="small" tone={current ? 'accent' : 'secondary'} {...BAR_TEXT}>
-                {t(`tab.${name}`)}
-              </Text>
-            </Press>
-          );
-        })}
+        {TABS.map((tab, index) => (
+          <Tab key={index} tab={tab} current={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
 }
+
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & { tab: (typeof TABS)[number]; current: boolean };
+
+// The bar is drawn again at each change of screen, twice after a save.
+const Tab = memo(function Tab({ tab: [name, icon], current, navigation }: TabProps) {
+  return (
+    <Press
+      // iOS has no trait for a tab, and VoiceOver would not call it tappable.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={current}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, current && styles.current]}
+    >
+      <Icon name={icon} tint={current ? color.accent : color.secondary} />
+      <Text variant="small" tone={current ? 'accent' : 'secondary'} {...BAR_TEXT}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Press>
+  );
+});
 
 const styles = StyleSheet.create({
   dock: {

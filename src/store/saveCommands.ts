@@ -13,7 +13,7 @@ import { t } from '../i18n';
 import { adjusted, created, edited, relinked } from './changes';
 import { find, gearIdsOf, type Lookups } from './diary';
 import { newId } from './ids';
-import { recordAdded, type Command } from './state';
+import type { Command } from './state';
 import { writeEarly } from './write';
 
 // `opened` is the record as its editor found it; without one, a new record is made. `draft` is the key of
@@ -62,8 +62,8 @@ const save =
   ): Command<string> =>
   async (dispatch) => {
     const id = openedId ?? newId();
-    await dispatch(writeEarly((diary) => plan(diary, id), draft ? { [draft]: null } : {}));
-    if (!openedId) dispatch(recordAdded({ collection, id }));
+    const added = openedId ? undefined : { collection, id };
+    await dispatch(writeEarly((diary) => plan(diary, id), draft ? { [draft]: null } : {}, added));
     return id;
   };
 

@@ -5,7 +5,7 @@ import type { Meta } from './database';
 import type { Lookups } from './diary';
 import { DRAFTS_KEY, draftsAfter, draftsStored, type DraftChanges, type Drafts } from './drafts';
 import { loadShelf, loadWholeDiary } from './load';
-import { recordsWritten, type Command, type State } from './state';
+import { recordAdded, recordsWritten, type Command, type State } from './state';
 
 // The one door to the diary: SQLite first, in one statement, then Redux. Writes take turns, so each plan
 // sees the result of the write before it. No plan runs before what it is shown has been read.
@@ -17,6 +17,8 @@ export type Change = {
   /** Replaces every draft. */
   drafts?: Drafts;
   meta?: Meta;
+  /** The new record among `own`. It is announced with the records, so that a list is drawn once. */
+  added?: ReturnType<typeof recordAdded>['payload'];
 };
 
 /** Nothing is written that could not be read back, and each save names the wipe that it comes after. */
@@ -32,7 +34,7 @@ const writeAfter =
   async (dispatch, getState, { db, inTurn }) => {
     await dispatch(load());
     await inTurn(async () => {
-      const { own = [], pulled = [], drafts, meta } = plan(getState());
+      const { own = [], pulled = [], drafts, meta, added } = plan(getState());
       const wipe =
         pulled.find(({ collection }) => collection === 'wipes')?.record ??
         getState().diary.records.wipes.get(WIPE_ID);
@@ -41,6 +43,7 @@ const writeAfter =
       if (records.length === 0 && !drafts && !meta) return;
       await db.write(records, new Set(queued), { ...meta, ...(drafts && { [DRAFTS_KEY]: drafts }) });
       if (records.length > 0) dispatch(recordsWritten({ records, own: queued.length > 0 }));
+      if (added) dispatch(recordAdded(added));
       if (drafts) dispatch(draftsStored(drafts));
     });
   };
@@ -49,8 +52,13 @@ const writeAfter =
 export const write = (plan: (state: State) => Change) => writeAfter(loadWholeDiary, plan);
 
 /** For an editor's save, which need not wait for old brews, and so can only look records up by id. */
-export const writeEarly = (plan: (diary: Lookups) => SyncRecord[], draftChanges: DraftChanges = {}) =>
+export const writeEarly = (
+  plan: (diary: Lookups) => SyncRecord[],
+  draftChanges: DraftChanges = {},
+  added?: Change['added'],
+) =>
   writeAfter(loadShelf, ({ diary, drafts }) => ({
     own: plan(diary),
     drafts: draftsAfter(drafts, draftChanges),
+    added,
   }));

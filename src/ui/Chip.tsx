@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Press } from './Press';
@@ -45,16 +46,18 @@ export function Tag({ label, kind = 'quiet' }: { label: string; kind?: TagKind }
 }
 
 /** One small figure. A `marked` one differs in outline and weight as well as in colour. */
-export const FigureChip = ({ label, marked }: { label: string; marked: boolean }) => (
-  <Text
-    variant={marked ? 'small' : 'fine'}
-    tone={marked ? 'accent' : 'text'}
-    numberOfLines={1}
-    style={[styles.figure, marked && styles.marked]}
-  >
-    {label}
-  </Text>
-);
+export const FigureChip = memo(function FigureChip({ label, marked }: { label: string; marked: boolean }) {
+  return (
+    <Text
+      variant={marked ? 'small' : 'fine'}
+      tone={marked ? 'accent' : 'text'}
+      numberOfLines={1}
+      style={[styles.figure, marked && styles.marked]}
+    >
+      {label}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { color, size } from './theme';
@@ -37,7 +38,7 @@ export type IconName = keyof typeof PATHS;
 
 type Props = { name: IconName; tint?: string; side?: number };
 
-export function Icon({ name, tint = color.accent, side = size.icon }: Props) {
+export const Icon = memo(function Icon({ name, tint = color.accent, side = size.icon }: Props) {
   return (
     <View aria-hidden pointerEvents="none">
       <Svg width={side} height={side} viewBox={`0 0 ${GRID} ${GRID}`}>
@@ -52,4 +53,4 @@ export function Icon({ name, tint = color.accent, side = size.icon }: Props) {
       </Svg>
     </View>
   );
-}
+});

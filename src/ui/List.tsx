@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, SectionList, StyleSheet, View } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
 import { usePagePadding } from './Screen';
@@ -11,6 +11,8 @@ import { scrollToTop, useReveal } from './useReveal';
 const FIRST_CELLS = { plain: 11, underHeader: 2 };
 /** In screens: what is shown, and two more on either side. */
 const WINDOW = 5;
+/** A tap waits for the batch that is being drawn off screen. */
+const BATCH = 5;
 
 type Rows<T> = { key: (item: T) => string; render: (item: T, index: number) => ReactElement; title?: string };
 
@@ -63,15 +65,13 @@ export function List({ sections, header, empty, showing, reveal, footerRoom = 0 
   const filled = sections.filter(({ data }) => data.length > 0);
   const shown = useRef(showing);
   // A covered list has no layout in a browser.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused || shown.current === showing) return;
-    scrollToTop(list.current);
-    shown.current = showing;
-  }, [isFocused, showing]);
-  const { generation, seeking } = useReveal(list, reveal, (key) =>
-    isFocused ? placeIn(filled, key) : undefined,
+  useFocusEffect(
+    useCallback(() => {
+      if (shown.current !== showing) scrollToTop(list.current);
+      shown.current = showing;
+    }, [showing]),
   );
+  const { generation, seeking } = useReveal(list, reveal, (key) => placeIn(filled, key));
   const padding = usePagePadding();
   return (
     <SectionList
@@ -82,6 +82,7 @@ export function List({ sections, header, empty, showing, reveal, footerRoom = 0 
       stickySectionHeadersEnabled={false}
       initialNumToRender={header ? FIRST_CELLS.underHeader : FIRST_CELLS.plain}
       windowSize={WINDOW}
+      maxToRenderPerBatch={BATCH}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         empty ? (

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field, fieldStyles } from './Field';
 import { Icon } from './Icon';
@@ -8,15 +8,19 @@ import { color, size, space, type } from './theme';
 
 export function Select<T extends string>(props: SelectProps<T>) {
   const { label, value, options, onChange, problem, bare } = props;
+  // A screen is drawn with the chosen option alone. The rest follow a moment later, before a list can be opened.
+  const only = useDeferredValue(true, false) ? undefined : value;
   // Bare options: a book of recipes makes hundreds, and Picker.Item costs several times more.
   const items = useMemo(
     () =>
-      options.map((option) => (
-        <option key={option.value} value={option.value}>
-          {option.label}
-        </option>
-      )),
-    [options],
+      options
+        .filter((option) => only === undefined || option.value === only)
+        .map((option) => (
+          <option key={option.value} value={option.value}>
+            {option.label}
+          </option>
+        )),
+    [options, only],
   );
   return (
     <Field label={bare ? undefined : label} problems={[problem]}>

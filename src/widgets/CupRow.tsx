@@ -33,17 +33,18 @@ type Props = Place & { cup: Cup; footer?: ReactNode };
 /** Figures that changed since the previous cup of the bean by the same method stand out. */
 export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
   const { brew } = cup;
-  const unitsAndGear = useAppSelector(selectUnitsAndGear);
-  const { units } = unitsAndGear;
+  const units = useAppSelector((state) => state.units);
   const beanLabel = useBeanLabel(brew);
   const recipeLabel = useAppSelector((state) => selectRecipeLabels(state).get(brew.recipeId ?? ''));
   const previous = useAppSelector(({ diary }) => previousCup(cupsOfBean(diary, brew.beanId), brew));
+  const departure = useAppSelector((state) =>
+    place.on === 'recipe' ? departureSummary(cup, place.recipe, selectUnitsAndGear(state)) : null,
+  );
 
   const moment = momentText(brew.brewedAt);
   const title = place.on === 'bean' ? moment : beanLabel;
   const howMade = joined([place.on !== 'recipe' && recipeLabel, t(`method.${brew.method}`)]);
   const line = joined([howMade, (place.on === 'recipe' || place.on === 'gear') && moment]);
-  const departure = place.on === 'recipe' ? departureSummary(cup, place.recipe, unitsAndGear) : null;
   const figures = figuresOf(brew, units).map(({ fields, text }) => ({
     text,
     changed: previous !== undefined && fields.some((field) => differsIn(field, previous.brew, brew, units)),

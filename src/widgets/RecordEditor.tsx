@@ -40,11 +40,13 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
     const [fresh, stored] = [draft(state), state.drafts[key]];
     return { fresh, stored, values: stored ? resume({ ...fresh, ...stored.values }, state) : fresh };
   });
-  const form = useForm<Draft, unknown, Values>({
+  const liveForm = useForm<Draft, unknown, Values>({
     defaultValues: start.values as DefaultValues<Draft>,
     resolver: zodResolver(schema),
     shouldFocusError: false,
   });
+  // Each field follows its own state. Handing down the form's would draw them all twice as it opens.
+  const [form] = useState({ ...liveForm });
   const { changed, keeper } = useDraftStore({ kind, params }, start, form.subscribe);
   // A cup that was kept on purpose needs no explaining.
   const [interruptedAt, setInterruptedAt] = useState(params.kept ? undefined : start.stored?.changedAt);
