@@ -177,6 +177,20 @@ test('without an account nothing says "Restoring", and settings are not written 
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
+test('an empty diary is restored once an account is signed in', async () => {
+  putBeans('Kept');
+  Object.assign(iphone.drive, { signedIn: false, listingMs: 10_000 });
+  await launch('/beans');
+  await wait(2000);
+  sees('No beans yet');
+  iphone.drive.signedIn = true;
+  await wait(6000);
+  sees('Restoring from iCloud');
+  await wait(10_000);
+  await go('/beans');
+  sees('Kept');
+});
+
 test('Delete all data hints at capitals, and says whether iCloud has been cleared', async () => {
   putBeans('Private');
   await launch('/settings');

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { momentText } from '../domain/dates';
 import { t } from '../i18n';
 import { deleteAll } from '../store/deleteCommands';
 import { lastWipe } from '../store/diary';
@@ -19,7 +20,8 @@ export function DeleteAllCard() {
   const isLocal = useAppSelector(({ sync }) => sync.account === 'none');
   const outcome = useAppSelector(({ diary, sync }) => {
     const wipe = lastWipe(diary);
-    return wipe && (wipe.updatedAt === sync.clearedWipe ? 'cleared' : 'notCleared');
+    if (wipe?.updatedAt !== sync.clearedWipe) return wipe && t('settings.notCleared');
+    return t('settings.cleared', { date: momentText(wipe.createdAt) });
   });
   const word = typed.normalize('NFKC').trim();
   const confirmed = word === t('settings.deleteWord');
@@ -32,7 +34,7 @@ export function DeleteAllCard() {
 
   return (
     <Card title={t('settings.startOver')}>
-      {outcome && <Notice text={t(`settings.${outcome}`)} />}
+      {outcome && <Notice text={outcome} />}
       <Text variant="caption">{t(isLocal ? 'settings.deleteAllBodyLocal' : 'settings.deleteAllBody')}</Text>
       <Field label={label} problems={needsCapitals ? [t('settings.deleteInCapitals')] : []}>
         <Input label={label} autoCapitalize="characters" value={typed} onChangeText={setTyped} />

@@ -42,6 +42,8 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
   const { place } = exchange;
   const report = () => store.getState().sync;
   const neverPulled = () => place().cursor === null;
+  const isUntouched = async () =>
+    neverPulled() && (await db.isEmpty()) && Object.keys(store.getState().drafts).length === 0;
 
   async function setRestoring(restoring: boolean) {
     if (restoring === report().restoring) return;
@@ -54,12 +56,14 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
   const stuckMs = () => (stuckSince === undefined ? 0 : Date.now() - stuckSince);
 
   async function pass(): Promise<Partial<SyncReport>> {
+    const hadNoAccount = place().noAccount;
     const syncState = await exchange.status();
     store.dispatch(syncReported({ account: place().noAccount ? 'none' : 'found' }));
     if (syncState !== 'available') {
       if (neverPulled() || syncState === 'unavailable') await setRestoring(false);
       return { syncState, paused: false };
     }
+    if (hadNoAccount && (await isUntouched())) await setRestoring(true);
     const [cursor, wasStalled] = [place().cursor, stuckMs() >= STALLED_MS];
     const { complete, waiting, files, foreign, newerFormat } = await exchange.run(wasStalled);
     const looking = waiting === 'listing';
@@ -114,7 +118,7 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
   if (!place().noAccount) {
     const account = neverPulled() ? 'unknown' : 'found';
     store.dispatch(syncReported({ syncState: 'syncing', account, clearedWipe: place().clearedWipe }));
-    await setRestoring(interrupted === true || (neverPulled() && (await db.isEmpty())));
+    await setRestoring(interrupted === true || (await isUntouched()));
   }
 
   return {

@@ -1,4 +1,5 @@
 // expo-sqlite's async API on sql.js, so that tests run the app's real SQL.
+import { TextDecoder } from 'node:util';
 import initSqlJs from 'sql.js';
 
 let SQL;
@@ -8,6 +9,8 @@ export const disk = new Map();
 export const faults = { write: null, open: null, historyGate: null };
 
 export async function loadSqlite() {
+  // Expo's own decoder, which sql.js would take, is several times slower.
+  globalThis.TextDecoder = TextDecoder;
   SQL ??= await initSqlJs();
 }
 
