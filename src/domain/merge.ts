@@ -23,10 +23,14 @@ export const tombstoneOf = (
 const contentOrder = (record: StoredRecord) =>
   JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)));
 
+const isCopyOf = (a: Record<string, unknown>, b: Record<string, unknown>) =>
+  Object.keys(a).length === Object.keys(b).length && Object.keys(a).every((field) => a[field] === b[field]);
+
 /** Last writer wins. A tie goes to the tombstone, then to a fixed order of content, so all devices agree. */
 export function beats(challenger: StoredRecord, holder: StoredRecord | undefined): boolean {
   if (!holder) return true;
   if (challenger.updatedAt !== holder.updatedAt) return challenger.updatedAt > holder.updatedAt;
   if (!challenger.deletedAt !== !holder.deletedAt) return !holder.deletedAt;
-  return contentOrder(challenger) > contentOrder(holder);
+  // Nearly every tie is one version read twice, which is far quicker to see than to order.
+  return !isCopyOf(challenger, holder) && contentOrder(challenger) > contentOrder(holder);
 }

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { readRecord, type Brew, type Live, type SyncRecord } from '../domain/records';
+import type { Brew, Live, SyncRecord } from '../domain/records';
 import { parseJson } from './json';
+import { readQuickly } from './quickRead';
 
 const FORMAT = 1;
 const NEWEST_BREWS = 20;
@@ -67,7 +68,7 @@ function lookupOf({ collection, record }: SyncRecord): string | null {
   return collection === 'brewEquipment' ? (record as Live<'brewEquipment'>).brewId : null;
 }
 
-export const recordIn = ({ collection, body }: Row) => readRecord({ collection, record: parseJson(body) });
+export const recordIn = ({ collection, body }: Row) => readQuickly({ collection, record: parseJson(body) });
 
 export async function openDatabase(name: string) {
   const db = await openDatabaseAsync(name);

@@ -2,7 +2,7 @@ import type { Collection, SyncRecord } from '../domain/records';
 import { recordIn, type Database, type Row } from './database';
 import { revisionOf, type Diary } from './diary';
 import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
-import { intactRecords } from './historyPage';
+import { intactRecords } from './quickRead';
 import { historyLoaded, rowsLoaded, type Command, type State, type UnreadableRow } from './state';
 
 /** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */

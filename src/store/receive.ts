@@ -1,10 +1,23 @@
 import { beats, earliestChange, justAfter, tombstoneOf } from '../domain/merge';
-import { isLiveEntry, keyOf, type Bean, type SyncRecord, type Tombstone } from '../domain/records';
+import {
+  isLiveEntry,
+  keyOf,
+  type Bean,
+  type Collection,
+  type LiveEntry,
+  type SyncRecord,
+  type Tombstone,
+  type Wipe,
+} from '../domain/records';
 import { comebackBar, isDatedAhead, isWiped } from '../domain/wipe';
 import { adjusted, removed } from './changes';
 import type { Meta } from './database';
 import { cupsOfBean, find, lastWipe, liveEntriesOf, ownVersion, withRecords, type Diary } from './diary';
+import type { Drafts } from './drafts';
 import { write } from './write';
+
+const only = (name: Collection, entries: SyncRecord[]) =>
+  entries.filter(({ collection }) => collection === name);
 
 /** A bean's tombstone stands for those of its brews too, which may be in a file that comes later. */
 function withNamedBrews(entry: SyncRecord): SyncRecord | SyncRecord[] {
@@ -41,6 +54,18 @@ function revivedBeans(diary: Diary, versions: Bean[]): SyncRecord[] {
   });
 }
 
+/** What a wipe calls for: it loses a date that cannot be right, or deletes what it covers. */
+function underWipe(wipe: Wipe, suspects: LiveEntry[]): SyncRecord[] {
+  if (isDatedAhead(wipe)) return [adjusted('wipes', wipe, { at: null })];
+  const wiped = suspects.filter(({ collection, record }) => collection !== 'wipes' && isWiped(record, wipe));
+  return removed(wiped, earliestChange);
+}
+
+const draftsAfter = (wipe: Wipe, drafts: Drafts): Drafts =>
+  Object.fromEntries(
+    Object.entries(drafts).filter(([, draft]) => !isWiped({ updatedAt: draft.changedAt }, wipe)),
+  );
+
 /**
  * Takes in the records that beat this phone's own. In the same write it deletes what a wipe covers and
  * brings back the beans of cups that stay, and queues both for the other phones.
@@ -48,24 +73,20 @@ function revivedBeans(diary: Diary, versions: Bean[]): SyncRecord[] {
 export const receive = (arrived: SyncRecord[], meta?: Meta) =>
   write(({ diary, drafts }) => {
     const pulled = winnersOver(diary, arrived.flatMap(withNamedBrews));
-    const merged = withRecords(diary, pulled);
-    const wipe = lastWipe(merged);
-    const doubted = wipe && isDatedAhead(wipe) ? [adjusted('wipes', wipe, { at: null })] : [];
-    const inForce = doubted.length > 0 ? undefined : wipe;
-    const isNew = inForce?.at && inForce !== lastWipe(diary);
+    const wipe = lastWipe(withRecords(diary, only('wipes', pulled)));
+    const isNewWipe = wipe !== undefined && wipe !== lastWipe(diary);
+    const suspects = isNewWipe ? liveEntriesOf(withRecords(diary, pulled)) : pulled.filter(isLiveEntry);
+    const deletions = wipe ? underWipe(wipe, suspects) : [];
 
-    const suspects = isNew ? liveEntriesOf(merged) : pulled.filter(isLiveEntry);
-    const wiped = suspects.filter((entry) => entry.collection !== 'wipes' && isWiped(entry.record, inForce));
-    const deletions = [...doubted, ...removed(wiped, earliestChange)];
-
-    const beans = [...arrived, ...wiped]
-      .filter(({ collection }) => collection === 'beans')
+    const beans = only('beans', arrived.concat(deletions))
       .flatMap(({ record }) => [record, find(diary, 'beans', record.id)])
       .filter((bean): bean is Bean => bean?.deletedAt === null);
-    const own = [...deletions, ...revivedBeans(withRecords(merged, deletions), beans)];
+    const revived = beans.length > 0 ? revivedBeans(withRecords(diary, pulled.concat(deletions)), beans) : [];
 
-    const keptDrafts = Object.entries(drafts).filter(
-      ([, { changedAt }]) => !isWiped({ updatedAt: changedAt }, inForce),
-    );
-    return { pulled, own, meta, drafts: isNew ? Object.fromEntries(keptDrafts) : undefined };
+    return {
+      pulled,
+      own: deletions.concat(revived),
+      drafts: isNewWipe && !isDatedAhead(wipe) ? draftsAfter(wipe, drafts) : undefined,
+      meta,
+    };
   });

@@ -4,11 +4,13 @@ import { faults, query } from '../../__tests__/support/sqlite';
 import { tombstoneOf } from '../../domain/merge';
 import { readRecord } from '../../domain/records';
 import { openDatabase } from '../database';
+import { deleteAll, deleteBean, deleteBrew } from '../deleteCommands';
 import { cupsOfBean, findCup, ownVersion } from '../diary';
 import { DRAFTS_KEY } from '../drafts';
-import { intactRecords } from '../historyPage';
+import { intactRecords, readQuickly } from '../quickRead';
 import { loadFirstScreen, loadWholeDiary } from '../load';
-import { saveBrew } from '../saveCommands';
+import { receive } from '../receive';
+import { amend, saveBean, saveBrew } from '../saveCommands';
 import { createStore } from '../state';
 import { writeEarly } from '../write';
 
@@ -47,6 +49,42 @@ test('a page read before a write cannot undo it', async () => {
   expect(findCup(diary(), deleted.id)).toBeUndefined();
   expect(findCup(diary(), cups[20].id)).toBe(untouched);
   expect(cupsOfBean(diary(), bag.id)).toHaveLength(30);
+});
+
+test.each([
+  ['deleting a bean', () => deleteBean(bag.id), 0],
+  ['deleting a cup that is not on the first screen', ([oldest]) => deleteBrew(oldest.id), 29],
+  ['deleting all data', () => deleteAll(), 0],
+  ['a pulled deletion', ([oldest]) => receive([deletion(oldest)]), 29],
+  [
+    'a pulled version that is out of date',
+    ([{ collection, record }]) =>
+      receive([{ collection, record: tombstoneOf(record, '2001-01-01T00:00:00.000Z') }]),
+    30,
+  ],
+])('%s waits for the old cups by itself, and holds up no save', async (_, command, cupsLeft) => {
+  const cups = cupsOf(30);
+  const store = await opened(entries([bag, mill, ...cups]));
+  await store.dispatch(loadFirstScreen());
+  let deliverPages;
+  faults.historyGate = new Promise((resolve) => (deliverPages = resolve));
+  const writing = store.dispatch(command(cups));
+  await store.dispatch(amend('equipment', mill.record, { name: 'Saved meanwhile' }));
+  deliverPages();
+  await writing;
+  await store.dispatch(loadWholeDiary());
+
+  const onDisk = query(`SELECT id FROM records WHERE collection = 'brews' AND body ->> 'deletedAt' IS NULL`);
+  expect([onDisk.length, store.getState().diary.timeline.length]).toEqual([cupsLeft, cupsLeft]);
+});
+
+test('a save made at the first screen knows the last wipe', async () => {
+  const wipe = { ...bag.record, id: 'all', at: bag.record.updatedAt };
+  const store = await opened([{ collection: 'wipes', record: wipe }]);
+  await store.dispatch(loadFirstScreen());
+  const { id, ...content } = bean('New').record;
+  const saved = await store.dispatch(saveBean(content));
+  expect(store.getState().diary.records.beans.get(saved).afterWipe).toBe(wipe.updatedAt);
 });
 
 test('damage anywhere in a long history costs only the damaged rows', async () => {
@@ -111,8 +149,10 @@ test('the quick check of history takes exactly the rows that the schemas leave a
   const disagreements = cases.filter(({ collection, body }) => {
     const page = { rowCount: 1, [collection === 'brews' ? 'brews' : 'links']: body };
     const record = JSON.parse(body);
+    const entry = readRecord({ collection, record });
     return (
-      Boolean(intactRecords(page)) !== isDeepStrictEqual(readRecord({ collection, record })?.record, record)
+      Boolean(intactRecords(page)) !== isDeepStrictEqual(entry?.record, record) ||
+      !isDeepStrictEqual(readQuickly({ collection, record }), entry)
     );
   });
   expect(disagreements).toEqual([]);

@@ -1,12 +1,12 @@
 import { fits, LENGTH, RANGE, within, type Range } from '../domain/limits';
-import type { StoredRecord } from '../domain/records';
+import { readRecord, type StoredRecord, type SyncRecord } from '../domain/records';
 import { ATTRIBUTES, METHODS } from '../domain/vocabulary';
 import type { HistoryPage } from './database';
 import { parseJson } from './json';
 
-// Every row passed its schema when it was written, and running the schemas again would take longer than
-// all the rest of loading. These checks only notice damage: they accept nothing that `readRecord` would
-// refuse or change, and a page that fails them is left to `readRecord`.
+// Brews and their links are nearly all of a diary, and running their schemas would take longer than all
+// the rest of loading or restoring it. These checks accept nothing that `readRecord` would refuse or
+// change, and whatever fails them is left to `readRecord`.
 
 type Fields = Record<string, unknown>;
 
@@ -45,17 +45,24 @@ const hasSoundMarks = ({ afterWipe, joinedAt }: Fields) =>
 
 const isTombstone = (record: Fields) => isStamp(record.deletedAt) && Object.keys(record).length === 4;
 
+const isIntact = (record: Fields | null | undefined, hasContent: (record: Fields) => boolean) =>
+  record &&
+  isId(record.id) &&
+  isStamp(record.createdAt) &&
+  (record.updatedAt === record.createdAt || isStamp(record.updatedAt)) &&
+  (record.deletedAt === null ? hasContent(record) && hasSoundMarks(record) : isTombstone(record));
+
+/** Answers as `readRecord` does. */
+export function readQuickly(candidate: unknown): SyncRecord | null {
+  const { collection, record } = (candidate ?? {}) as Partial<SyncRecord>;
+  const isHistory = collection === 'brews' || collection === 'brewEquipment';
+  const intact = isHistory && record && isIntact(record, collection === 'brews' ? isBrew : isLink);
+  return intact ? { collection, record } : readRecord(candidate);
+}
+
 function intactIn(bodies: string | null, hasContent: (record: Fields) => boolean) {
   const records = parseJson(`[${bodies ?? ''}]`) as (Fields | null)[] | undefined;
-  const intact = records?.every(
-    (record) =>
-      record &&
-      isId(record.id) &&
-      isStamp(record.createdAt) &&
-      (record.updatedAt === record.createdAt || isStamp(record.updatedAt)) &&
-      (record.deletedAt === null ? hasContent(record) && hasSoundMarks(record) : isTombstone(record)),
-  );
-  return intact ? (records as StoredRecord[]) : null;
+  return records?.every((record) => isIntact(record, hasContent)) ? (records as StoredRecord[]) : null;
 }
 
 /** The page's records, if every one of them is as the app writes it. */
