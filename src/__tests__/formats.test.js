@@ -1,9 +1,11 @@
-// The fixtures are what release 1.0.0 wrote. Every later release must open them; never regenerate them.
-import { readFileSync } from 'node:fs';
+// `format-1` is what release 1.0.0 wrote, and `format-1-wiped` has the fields that were added since. Every
+// later release must open them; never regenerate them.
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { field, go, lacks, launch, sees, tap } from './support/app';
+import { field, go, lacks, launch, sees, tap, wait } from './support/app';
 import { createAccount, createPhoneDrive, putFile, textIn } from './support/fakeICloud';
 import { iphone } from './support/iphone';
+import { bean, entries } from './support/records';
 import { putOnDisk } from './support/sqlite';
 
 const CLOUD_FILE = 'diary-6a7bc9a4-efdc-4eae-86cf-4637a55c7807.json';
@@ -60,4 +62,29 @@ test('a format-1 database still sends its queue', async () => {
   const account = signIn();
   await launch();
   expect(textIn(account)).toContain('Still queued');
+});
+
+describe('a diary that was wiped and begun again', () => {
+  const folder = join(__dirname, 'fixtures/format-1-wiped');
+
+  test('opens from its database, with its draft', async () => {
+    putOnDisk('diary.db', readFileSync(join(folder, 'diary.db')));
+    await launch();
+    sees(/Half typed/);
+    await tap(/After the wipe/);
+    sees('Not tasted yet');
+  });
+
+  test('restores from its iCloud file, whose wipe still covers older records', async () => {
+    const account = createAccount();
+    const name = readdirSync(folder).find((file) => file.endsWith('.json'));
+    putFile(account, name, readFileSync(join(folder, name), 'utf8'));
+    putFile(account, 'diary-older.json', { format: 1, records: entries([bean('Older')]) });
+    iphone.drive = createPhoneDrive(account);
+    await launch('/beans');
+    await wait();
+    sees('After the wipe');
+    lacks('Older');
+    expect([...account.files.values()].map(({ text }) => JSON.parse(text).format)).toEqual([1, 1, 1]);
+  });
 });

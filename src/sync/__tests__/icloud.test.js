@@ -166,3 +166,30 @@ test('an uploaded diary neither suffers the other account’s wipe, nor brings i
   await syncAll(phone, theirs, third);
   expect([phone, theirs].map((one) => one.beanNames())).toEqual(Array(2).fill(['Mine', 'Theirs']));
 });
+
+test('a read that never returns holds up no upload, and is tried again without piling up', async () => {
+  putFile(account, 'diary-other.json', { format: 1, records: entries([bean('Other')]) });
+  phone.drive.faults.readFile = 'hang';
+  await addAndSync(phone, 'Second');
+  expect(namesIn(account)).toContain('Second');
+  phone.drive.calls.length = 0;
+  for (let minute = 0; minute < 10; minute++) await wait(60_000).then(phone.sync);
+  expect(phone.drive.calls.filter((call) => call === 'readFile').length).toBeLessThanOrEqual(9);
+  phone.drive.faults = {};
+  await wait(30 * 60_000);
+  await phone.sync();
+  expect(phone.beanNames()).toEqual(['First', 'Other', 'Second']);
+});
+
+test('a file arrives even when every read of it outlasts a pass', async () => {
+  putFile(account, 'diary-other.json', { format: 1, records: entries([bean('Other')]) });
+  phone.drive.faults.readFile = (read) => new Promise((resolve) => setTimeout(resolve, 20_000)).then(read);
+  await syncAll(phone);
+  expect(phone.beanNames()).toEqual(['First', 'Other']);
+});
+
+test('a listing that ends in a network error is a failure, not an empty cloud', async () => {
+  phone.drive.listingMs = 40_000;
+  await phone.sync();
+  expect(phone.report()).toMatchObject({ syncState: 'error', paused: false });
+});

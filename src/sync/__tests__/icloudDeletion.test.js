@@ -2,6 +2,7 @@
 import { createAccount, putFile, recordsIn, textIn } from '../../__tests__/support/fakeICloud';
 import { bean, brew, entries, gear } from '../../__tests__/support/records';
 import { tombstoneOf } from '../../domain/merge';
+import { openDatabase } from '../../store/database';
 import { deleteAll, deleteBrew } from '../../store/deleteCommands';
 import { createPhone, DAY, syncAll, wait } from './phone';
 
@@ -201,3 +202,22 @@ test.each([false, true])(
     expect(callsTo(fresh, 'readFile')).toBeLessThan(4 * FILES);
   },
 );
+
+test('a phone updated from release 1.0.0 erases the notes that its deletions left in iCloud', async () => {
+  const cup = brew(bag, { notes: 'Private' });
+  const gone = { collection: 'brews', record: tombstoneOf(cup.record) };
+  putFile(account, 'diary-old.json', { format: 1, records: [...entries([cup]), gone] });
+  const { text, mtimeMs } = account.files.get('diary-old.json');
+  const cursor = new Date().toISOString();
+  const files = { 'diary-old.json': { signature: `${text.length} ${mtimeMs}`, readAt: cursor, count: 2 } };
+  const updated = await createPhone({ account });
+  await (
+    await openDatabase(updated.file)
+  ).write([gone], false, {
+    sync: { cursor, auditDue: false, purgeDue: false, purgedWipeId: null, skipped: [] },
+    icloud: { device: updated.device, clock: cursor, doubtAt: new Date(0).toISOString(), open: null, files },
+  });
+  await updated.launch();
+  await updated.sync();
+  expect(textIn(account)).not.toContain('Private');
+});
