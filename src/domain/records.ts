@@ -28,7 +28,9 @@ const live = {
 const tombstone = z.object({
   ...stamps,
   deletedAt: instant,
-  /** On a bean: the brews that were deleted with it, and the `deletedAt` of each. */
+  /** On a brew that was deleted by itself. */
+  beanId: id.optional(),
+  /** On a bean: its brews, which were deleted with it or before it, and the `deletedAt` of each. */
   brews: z.record(id, instant).optional(),
 });
 

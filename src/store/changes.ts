@@ -1,5 +1,14 @@
 import { justAfter, nextStamp, now, tombstoneOf } from '../domain/merge';
-import type { Brew, Collection, Content, Live, LiveEntry, StoredRecord, SyncRecord } from '../domain/records';
+import type {
+  Brew,
+  Collection,
+  Content,
+  Live,
+  LiveEntry,
+  StoredRecord,
+  SyncRecord,
+  Tombstone,
+} from '../domain/records';
 import { comebackBar } from '../domain/wipe';
 import { t } from '../i18n';
 import { find, gearIdsOf, lastWipe, linksOf, OWNER_FIELD, type LinkCollection, type Lookups } from './diary';
@@ -51,15 +60,23 @@ export const adjusted = <C extends Collection>(
 export const entriesIn = (collection: Collection, records: readonly (Live | undefined)[]): LiveEntry[] =>
   records.flatMap((record) => (record ? { collection, record } : []));
 
-/** A bean's tombstone names the brews that go with it, so that a phone can tell them from one it must keep. */
-export function removed(entries: readonly LiveEntry[], stampAfter = nextStamp): SyncRecord[] {
+/** A bean's tombstone names its brews, so that a phone can tell them from one that it must keep. */
+export function removed(
+  entries: readonly LiveEntry[],
+  stampAfter = nextStamp,
+  deletedBefore: Tombstone[] = [],
+): SyncRecord[] {
   const beans = entries.filter(({ collection }) => collection === 'beans');
   const brewsByBean = new Map(beans.map(({ record }) => [record.id, {} as Record<string, string>]));
+  function name({ id, deletedAt }: Tombstone, beanId = '') {
+    const brews = brewsByBean.get(beanId);
+    if (brews) brews[id] = deletedAt;
+  }
+  for (const brew of deletedBefore) name(brew, brew.beanId);
   return entries.map(({ collection, record }) => {
     const tombstone = tombstoneOf(record, stampAfter(record.updatedAt));
     if (collection === 'beans') tombstone.brews = brewsByBean.get(record.id);
-    const named = collection === 'brews' && brewsByBean.get((record as Brew).beanId);
-    if (named) named[record.id] = tombstone.deletedAt;
+    if (collection === 'brews') name(tombstone, (record as Brew).beanId);
     return { collection, record: tombstone };
   });
 }

@@ -19,12 +19,19 @@ import { write } from './write';
 const deletion = (plan: (diary: Diary) => SyncRecord[]) => write(({ diary }) => ({ own: plan(diary) }));
 
 export const deleteBrew = (id: string) =>
-  deletion((diary) => removed(entriesIn('brews', [find(diary, 'brews', id)])));
+  deletion((diary) => {
+    const brew = find(diary, 'brews', id);
+    return brew ? [{ collection: 'brews', record: { ...tombstoneOf(brew), beanId: brew.beanId } }] : [];
+  });
 
 export const deleteBean = (id: string) =>
   deletion((diary) => {
     const brews = cupsOfBean(diary, id).map(({ brew }) => brew);
-    return removed([...entriesIn('beans', [find(diary, 'beans', id)]), ...entriesIn('brews', brews)]);
+    const deletedBefore = diary.records.brews
+      .values()
+      .flatMap((brew) => (brew.deletedAt && brew.beanId === id ? brew : []));
+    const entries = [...entriesIn('beans', [find(diary, 'beans', id)]), ...entriesIn('brews', brews)];
+    return removed(entries, nextStamp, deletedBefore);
   });
 
 export const deleteRecipe = (id: string) =>

@@ -43,7 +43,8 @@ const isLink = (link: Fields) => isId(link.brewId) && isId(link.equipmentId);
 const hasSoundMarks = ({ afterWipe, joinedAt }: Fields) =>
   (afterWipe === undefined || isStamp(afterWipe)) && (joinedAt === undefined || isStamp(joinedAt));
 
-const isTombstone = (record: Fields) => isStamp(record.deletedAt) && Object.keys(record).length === 4;
+const isTombstone = (record: Fields) =>
+  isStamp(record.deletedAt) && Object.keys(record).length === (isId(record.beanId) ? 5 : 4);
 
 const isIntact = (record: Fields | null | undefined, hasContent: (record: Fields) => boolean) =>
   record &&

@@ -1,5 +1,5 @@
 import { justAfter, now, tombstoneOf } from '../domain/merge';
-import { readRecord, type Brew, type SyncRecord, type Wipe } from '../domain/records';
+import { isLiveEntry, readRecord, type Brew, type SyncRecord, type Wipe } from '../domain/records';
 import { adjusted, entriesIn, removed } from '../store/changes';
 import { recordIn, type Database } from '../store/database';
 import { find, lastWipe, liveEntriesOf, ownVersion, type Diary } from '../store/diary';
@@ -17,7 +17,7 @@ const ROUNDS = 3;
 /** A cup travels with its bean, which another phone may have deleted, and a tombstone with the wipe. */
 function withCompanions(diary: Diary, records: SyncRecord[]) {
   const wipe = records.some(({ record }) => record.deletedAt) ? lastWipe(diary) : undefined;
-  const beanIds = new Set(records.map(({ record }) => (record as Partial<Brew>).beanId));
+  const beanIds = new Set(records.filter(isLiveEntry).map(({ record }) => (record as Partial<Brew>).beanId));
   const beans = [...beanIds].map((id) => find(diary, 'beans', id));
   const sent = new Set(records.map(({ record }) => record.id));
   const companions = [...entriesIn('wipes', [wipe]), ...entriesIn('beans', beans)];

@@ -142,7 +142,7 @@ const ODD_VALUES = [
 test('the quick check of history takes exactly the rows that the schemas leave as they are', () => {
   const [cup, link] = entries([brew(bag, { gear: [mill], notTasted: true })]);
   const cases = [cup, link, deletion(cup), deletion(link)].flatMap(({ collection, record }) =>
-    [...Object.keys(record), 'afterWipe', 'joinedAt', 'laterField'].flatMap((field) =>
+    [...Object.keys(record), 'afterWipe', 'joinedAt', 'beanId', 'laterField'].flatMap((field) =>
       ODD_VALUES.map((value) => ({ collection, body: JSON.stringify({ ...record, [field]: value }) })),
     ),
   );

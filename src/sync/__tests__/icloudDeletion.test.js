@@ -3,7 +3,7 @@ import { createAccount, putFile, recordsIn, textIn } from '../../__tests__/suppo
 import { bean, brew, entries, gear } from '../../__tests__/support/records';
 import { tombstoneOf } from '../../domain/merge';
 import { openDatabase } from '../../store/database';
-import { deleteAll, deleteBrew } from '../../store/deleteCommands';
+import { deleteAll, deleteBean, deleteBrew } from '../../store/deleteCommands';
 import { createPhone, DAY, syncAll, wait } from './phone';
 
 const [bag, mill] = [bean('Old bag'), gear('Old mill', 'grinder')];
@@ -138,6 +138,17 @@ test('deleted text that reaches iCloud late is erased too, also from a torn file
     await a.sync();
     expect(textIn(account)).not.toContain('Private');
   }
+});
+
+test('a bean stays deleted when B hears of that before it hears that its last cup was', async () => {
+  const cup = await a.logCup(bag, 'Last');
+  await syncAll(a, b);
+  await a.run(deleteBrew(cup));
+  await a.run(deleteBean(bag.id));
+  const record = a.diary().records.beans.get(bag.id);
+  putFile(account, 'diary-first.json', { format: 1, records: [{ collection: 'beans', record }] });
+  await b.sync();
+  expect([b.beanNames(), b.all('brews')]).toEqual([[], []]);
 });
 
 test('a cup that B appends while A erases a note from the same file is not lost', async () => {

@@ -13,7 +13,7 @@ export function createLog() {
 
   return {
     /** Notes what one command on a phone changed, given what that phone showed before and after it. */
-    noteCommand(before, after, { isWipe, seenWipe, wipeStamp }) {
+    noteCommand(before, after, { isWipe, seenWipe, wipeStamp, known }) {
       order++;
       if (isWipe) wipes.push({ order, stamp: wipeStamp });
       for (const [id, { collection, record }] of after) {
@@ -22,7 +22,7 @@ export function createLog() {
         if (word !== earlier) saves.push({ order, id, collection, word, record, seenWipe });
       }
       for (const [id, { record }] of before) {
-        if (!after.has(id)) deletions.push({ order, id, isWipe, knewUpTo: record.updatedAt });
+        if (!after.has(id)) deletions.push({ order, id, isWipe, knewUpTo: record.updatedAt, known });
       }
     },
 
@@ -37,10 +37,8 @@ export function createLog() {
       for (const { record } of cups) if (!shown.has(record.beanId)) faults.push(`No bean for ${record.id}`);
 
       // A bean is kept for a cup that its deleter did not know of, also if that cup has gone since.
-      const mayBeKept = (id, since) =>
-        saves.some(
-          ({ collection, record, order: at }) => collection === 'brews' && record.beanId === id && at > since,
-        );
+      const cupsSavedOn = (id) => saves.filter(({ record }) => record.beanId === id);
+      const mayBeKept = (id, since) => cupsSavedOn(id).some((cup) => cup.order > since);
 
       for (const id of new Set(saves.map((save) => save.id))) {
         const last = savesOf(id).at(-1);
@@ -63,8 +61,12 @@ export function createLog() {
         const deletedUnchanged = deletions.some(
           (one) => one.id === id && savesOf(id).every(({ record }) => record.updatedAt <= one.knewUpTo),
         );
+        const isNews = (cup) =>
+          deletions.some(
+            (one) => one.id === id && (one.isWipe || (one.known(cup.id) ?? '') < cup.record.updatedAt),
+          );
         const deletedLast = trueClocks && deleted.some((one) => one.order > last.order);
-        if ((deletedUnchanged || deletedLast) && !mayBeKept(id, 0))
+        if ((deletedUnchanged || deletedLast) && !cupsSavedOn(id).some(isNews))
           faults.push(`${last.collection} ${id} came back`);
       }
 

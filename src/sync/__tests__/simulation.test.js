@@ -85,8 +85,10 @@ async function simulate(seed) {
       const before = shownOn(phone);
       const wipeStamp = () => lastWipe(phone.diary())?.updatedAt;
       const seenWipe = wipeStamp();
+      const { brews } = phone.diary().records;
+      const known = (id) => brews.get(id)?.updatedAt;
       await phone.run(command);
-      log.noteCommand(before, shownOn(phone), { isWipe, seenWipe, wipeStamp: wipeStamp() });
+      log.noteCommand(before, shownOn(phone), { isWipe, seenWipe, wipeStamp: wipeStamp(), known });
     });
   const someGear = (phone) =>
     phone
