@@ -1,4 +1,4 @@
-import { bean, brew, gear } from '../src/__tests__/support/records';
+import { bean, brew, entries, gear } from '../src/__tests__/support/records';
 import { appOn, expect, test } from './support';
 
 const RELOADS = 100;
@@ -54,6 +54,20 @@ test(`${RELOADS} reloads in the middle of saves lose no confirmed cup and split 
   expect(all('brews').map(({ notes }) => notes)).toEqual(expect.arrayContaining(confirmed));
   expect(all('brews').filter((cup) => linksOf(cup) !== kit.length)).toEqual([]);
   expect(all('brewEquipment')).toHaveLength(all('brews').length * kit.length);
+});
+
+test('Delete all data reaches a cup that this phone never saw, through the three calls', async ({ app }) => {
+  const bag = bean('Private bag');
+  const store = await app.open('/settings', bag);
+  await app.sees('Up to date');
+  store.switches.offline = true;
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.tap('Delete all data');
+  await app.sees(/iCloud has not been cleared yet/);
+  store.switches.offline = false;
+  await store.push(entries([brew(bag, { notes: 'Private note' })]));
+  await app.sees(/iCloud has been cleared/);
+  expect(JSON.stringify(await store.pull(null))).not.toContain('Private');
 });
 
 test('a second tab says why it cannot open the diary, and can try again', async ({ page, app, context }) => {

@@ -26,7 +26,7 @@ const ledgerSchema = z
         /** Size and time when last read; null when it has to be read. */
         signature: z.string().nullable(),
         readAt: z.string(),
-        /** Files only grow, so a lower count means that records were lost. */
+        /** A file never drops an entry, so a lower count means that records were lost. */
         count: z.number(),
         /** The earliest time at which anything in it that is not a tombstone was saved. */
         oldest: z.string().optional(),

@@ -33,6 +33,7 @@ function inMergeOrder(records: Candidate[]) {
 /** Whether a pulled record is a deletion new to this phone, or text that has been deleted. */
 function callsForErasing(diary: Diary, entry: SyncRecord) {
   const { collection, record } = entry;
+  if (collection === 'wipes') return false;
   if (!record.deletedAt && isWiped(record, lastWipe(diary))) return true;
   if (!TEXT_COLLECTIONS.includes(collection)) return false;
   const own = ownVersion(diary, entry);

@@ -127,6 +127,19 @@ test('a wipe is not called cleared while a file that may hold old text has not d
   expect([a.isCleared(), (a.text() + textIn(account)).includes('Old')]).toEqual([true, false]);
 });
 
+test('a finished wipe adds nothing to the cost of a save', async () => {
+  async function costOfSaving() {
+    await syncAll(a);
+    a.drive.calls.length = 0;
+    await a.addBean('New');
+    await a.sync();
+    return [...a.drive.calls];
+  }
+  const before = await costOfSaving();
+  await a.run(deleteAll());
+  expect(await costOfSaving()).toEqual(before);
+});
+
 test('deleted text that reaches iCloud late is erased too, also from a torn file', async () => {
   const cup = brew(bag, { notes: 'Private' });
   await a.add(cup);

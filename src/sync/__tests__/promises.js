@@ -1,6 +1,5 @@
 // What the simulation's users were promised, from a log of what they did and when it truly was. It shares
 // no code with the app, and reads no timestamp that the app wrote except to pick the later of two edits.
-import { textIn } from '../../__tests__/support/fakeICloud';
 
 const TEXT_FIELD = { beans: 'flavourNotes', brews: 'notes', recipes: 'steps', equipment: 'suitsNotes' };
 
@@ -26,8 +25,11 @@ export function createLog() {
       }
     },
 
-    /** `shown` is what every phone shows in the end. Only `trueClocks` can order what did not see each other. */
-    check(shown, { account, phones, trueClocks, uploadedElsewhere }) {
+    /**
+     * `shown` is what every phone shows in the end, and `text` all that they and the cloud hold. Only
+     * `trueClocks` can order what did not see each other.
+     */
+    check(shown, { text, trueClocks, uploadedElsewhere }) {
       const lastWipe = wipes.at(-1);
       const savesOf = (id) => saves.filter((save) => save.id === id);
       const wordOf = ({ collection, record }) => wordsIn(record[TEXT_FIELD[collection]])[0];
@@ -70,7 +72,7 @@ export function createLog() {
           faults.push(`${last.collection} ${id} came back`);
       }
 
-      const left = new Set(wordsIn([textIn(account), ...phones.map((phone) => phone.text())].join()));
+      const left = new Set(wordsIn(text));
       for (const { id, word, order: at } of saves) {
         const superseded = shown.has(id) && wordOf(shown.get(id)) !== word;
         const wiped = trueClocks && !uploadedElsewhere && at < lastWipe?.order;

@@ -1,11 +1,12 @@
-// Three phones and a clone, on an iCloud that delivers late and out of order.
+// Three phones and a clone, on an iCloud that delivers late and out of order, or on the stand-in.
 // SYNC_SEEDS=10000 runs more seeds, and SYNC_FIRST_SEED starts elsewhere.
-import { createAccount } from '../../__tests__/support/fakeICloud';
+import { createAccount, putFile, textIn } from '../../__tests__/support/fakeICloud';
 import { bean, brew, gear, recipe } from '../../__tests__/support/records';
 import { query, resetDisk } from '../../__tests__/support/sqlite';
 import { deleteAll, deleteBean, deleteBrew, deleteGear, deleteRecipe } from '../../store/deleteCommands';
 import { entriesOf, lastWipe } from '../../store/diary';
 import { amend, saveBean, saveBrew, saveGear, saveRecipe } from '../../store/saveCommands';
+import { createMemoryStore } from '../memoryStore';
 import { contentOf, createPhone, DAY, finish } from './phone';
 import { createLog } from './promises';
 
@@ -46,6 +47,9 @@ async function simulate(seed) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const account = createAccount();
   const winners = new Map();
+  const rows = chance(0.15) && [];
+  const cloudText = () => (rows ? rows.map(({ json }) => json).join() : textIn(account));
+  const longNotes = pick([0, 0.15, 0.15, 0.9]);
   const log = createLog();
   const trueClocks = chance(0.6);
   let uploadedElsewhere = false;
@@ -72,14 +76,24 @@ async function simulate(seed) {
     return (io) =>
       Object.fromEntries(Object.entries(io).map(([name, call]) => [name, intercept(name, call)]));
   };
-  const join = async (backupOf) =>
-    Object.assign(await createPhone({ account, backupOf, wrap, prompt: false, placeholders: chance(0.5) }), {
-      skew: trueClocks ? 0 : pick([0, 0, 3, -30_000, DAY, -3 * DAY, 1500 * DAY]),
+  async function join(backupOf) {
+    const cloud = rows ? createMemoryStore(rows) : undefined;
+    const phone = await createPhone({
+      account,
+      cloud,
+      backupOf,
+      wrap,
+      prompt: false,
+      placeholders: chance(0.5),
     });
+    if (cloud) Object.defineProperty(cloud.switches, 'offline', { get: () => !phone.drive.online });
+    phone.skew = trueClocks ? 0 : pick([0, 0, 3, -30_000, DAY, -3 * DAY, 1500 * DAY]);
+    return phone;
+  }
   const phones = [await join(), await join(), await join()];
 
   let words = 0;
-  const notes = () => `word${++words}x`.padEnd(chance(0.15) ? 10_000 : 0, '커');
+  const notes = () => `word${++words}x`.padEnd(chance(longNotes) ? 10_000 : 0, '커');
   const run = (phone, command, isWipe = false) =>
     phone.onItsClock(async () => {
       const before = shownOn(phone);
@@ -133,6 +147,14 @@ async function simulate(seed) {
     [1, withOne('equipment', ({ id }) => deleteGear(id))],
     [1, (phone) => run(phone, deleteAll(), true)],
     [1, (phone) => phone.drive.evict()],
+    [
+      1,
+      () => {
+        const [name, file] = pick([...account.files]) ?? [];
+        if (file && chance(0.3))
+          putFile(account, name, file.text.slice(0, random() * 2000), { mtimeMs: file.mtimeMs });
+      },
+    ],
     [24, (phone) => phone.sync()],
     [22, (phone) => phone.drive.deliver(() => chance(0.75))],
     [2, (phone) => (Object.assign(phone, { backAt: time + 7 * DAY }).drive.online = false)],
@@ -191,7 +213,7 @@ async function simulate(seed) {
     if (round === 30) throw new Error('The phones never settled');
     if (round === 2) phones.push(await join());
     time += 240_000;
-    const { version } = account;
+    const textBefore = cloudText();
     for (const phone of phones) {
       await on(phone, async ({ drive, sync, report, engine }) => {
         drive.deliver();
@@ -204,16 +226,20 @@ async function simulate(seed) {
         drive.deliver();
       });
     }
-    calm = round > 2 && version === account.version && !phones.some(busy) ? calm + 1 : 0;
+    calm = round > 2 && textBefore === cloudText() && !phones.some(busy) ? calm + 1 : 0;
   }
 
   const expected = listed([...winners.values()]);
   for (const { store, file } of phones) {
     expect(listed(entriesOf(store.getState().diary).map(({ record }) => record))).toEqual(expected);
-    const rows = query(`SELECT body FROM records WHERE collection != 'meta'`, [], file);
-    expect(listed(rows.map(({ body }) => JSON.parse(body)))).toEqual(expected);
+    const onDisk = query(`SELECT body FROM records WHERE collection != 'meta'`, [], file);
+    expect(listed(onDisk.map(({ body }) => JSON.parse(body)))).toEqual(expected);
   }
-  log.check(shownOn(phones[0]), { account, phones, trueClocks, uploadedElsewhere });
+  log.check(shownOn(phones[0]), {
+    text: cloudText() + phones.map((phone) => phone.text()).join(),
+    trueClocks,
+    uploadedElsewhere,
+  });
 }
 
 const batches = Array.from(
