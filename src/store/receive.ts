@@ -61,7 +61,7 @@ function underWipe(wipe: Wipe, suspects: LiveEntry[]): SyncRecord[] {
   return removed(wiped, earliestChange);
 }
 
-const draftsAfter = (wipe: Wipe, drafts: Drafts): Drafts =>
+const draftsSparedBy = (wipe: Wipe, drafts: Drafts): Drafts =>
   Object.fromEntries(
     Object.entries(drafts).filter(([, draft]) => !isWiped({ updatedAt: draft.changedAt }, wipe)),
   );
@@ -86,7 +86,7 @@ export const receive = (arrived: SyncRecord[], meta?: Meta) =>
     return {
       pulled,
       own: deletions.concat(revived),
-      drafts: isNewWipe && !isDatedAhead(wipe) ? draftsAfter(wipe, drafts) : undefined,
+      drafts: isNewWipe && !isDatedAhead(wipe) ? draftsSparedBy(wipe, drafts) : undefined,
       meta,
     };
   });
