@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { bean, brew } from '../src/__tests__/support/records';
+import { bean, brew, recipe } from '../src/__tests__/support/records';
 import { expect, test } from './support';
 
 for (const key of ['0', 'Backspace']) {
@@ -63,4 +63,28 @@ test('a date field follows a restored draft, and a fresh start', async ({ page, 
   await expect(app.field('Roast date')).toHaveValue('2020-11-20');
   await app.tap('Start afresh');
   await expect(app.field('Roast date')).toHaveValue('');
+});
+
+test('a second tap on an offer does not take what comes in its place', async ({ page, app }) => {
+  const daily = recipe('Daily', { doseG: 20, waterG: 300 });
+  await app.open(`/brew/new?recipe=${daily.id}`, daily);
+  await app.fill({ Dose: '40' });
+  await tapTwice(page, app.button('Keep 1:15.0 · 600 g'));
+  await app.button('Recipe: 300 g').click({ trial: true });
+  await expect(app.field('Water')).toHaveValue('600');
+});
+
+test('a scroll that starts on a slider scores nothing', async ({ page, app }) => {
+  await page.goto('/brew/new');
+  await app.field('Body').click({ trial: true });
+  const { x, y, width } = await app.field('Body').boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + width - 10, y: y + 20 });
+  for (let up = 0; up < 200; up += 20) await touch('touchMove', { x: x + width - 10, y: y - up });
+  await touch('touchEnd');
+  await pause(300);
+  expect((await app.field('Body').boundingBox()).y).toBeLessThan(y);
+  await app.sees('Not tasted: move a slider');
+  await expect(app.field('Body')).toHaveAttribute('aria-valuenow', '3');
 });

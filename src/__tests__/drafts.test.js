@@ -112,6 +112,25 @@ test('a cup kept for later waits with its time, counts in nothing, and is saved 
   expect([waiting(), stored('brews').length]).toEqual([0, 2]);
 });
 
+test('a waiting cup comes back in the units chosen since, and Cancel asks about the whole cup', async () => {
+  const bag = bean('Ridge');
+  await seed(bag, brew(bag));
+  await launch();
+  await tap('Brew again');
+  await tap('Overall 4 of 5');
+  await tap('Keep for later');
+  await go('/settings');
+  await tap('°F');
+  await tap('Back');
+  await tap('Resume');
+  expect(valueOf('Temperature')).toBe('199');
+  await tap('Cancel');
+  sees('Discard this cup?');
+  await confirm('Keep editing');
+  await tap('Save');
+  expect(stored('brews')[1].tempC).toBe(93);
+});
+
 test('two cups can wait, from the question on leaving too, and each is discarded on its own', async () => {
   await seed(bean('Ridge'), bean('Vale'));
   await launch();
@@ -155,7 +174,9 @@ test('deleting a record takes its unsaved edit along', async () => {
   await seed(bag, cup);
   await launch(`/brew/${cup.id}/edit`);
   await fill({ Notes: 'Private' });
-  await kill(`/bean/${bag.id}`);
+  await kill();
+  sees('Unsaved changes to a cup · Ridge');
+  await go(`/bean/${bag.id}`);
   expect(draftText()).toContain('Private');
   await tap('Delete');
   await confirm('Delete');

@@ -42,7 +42,7 @@ const typing = fc.constantFrom(
 );
 const step = fc.oneof(
   { arbitrary: typing, weight: 4 },
-  { arbitrary: fc.constantFrom(['ratio', '16'], ['ratio', '2,5'], ['ratioCleared']), weight: 1 },
+  { arbitrary: fc.constantFrom(['ratio', '16'], ['ratio', '9,5'], ['ratioCleared']), weight: 1 },
   {
     arbitrary: fc.constantFrom(['recipe', 'A'], ['recipe', 'B'], ['recipe', 'No recipe'], ['lastCup']),
     weight: 3,

@@ -46,6 +46,20 @@ test('a bag offers its last cup and its best, and none that is in use has a butt
   expect(screen.queryByTestId('best-cup')).toBeNull();
 });
 
+test('Undo takes back the recipe that a cup brought, and leaves one that was chosen', async () => {
+  const [bag, daily] = [bean('Ridge'), recipe('Daily')];
+  await seed(bag, daily, brew(bag, { grind: '16', overall: 5, recipeId: daily.id }), brew(bag));
+  await launch('/brew/new');
+  await fill({ Grind: '9' });
+  await tap('Use best cup');
+  await tap('Undo');
+  expect([valueOf('Grind'), valueOf('Recipe')]).toEqual(['9', 'No recipe']);
+  await choose('Recipe', 'Daily');
+  await tap('Use last cup');
+  await tap('Undo');
+  expect([valueOf('Grind'), valueOf('Recipe')]).toEqual(['9', 'Daily']);
+});
+
 test('a recipe without cups of this bag leaves the bag’s own on offer, and stays chosen', async () => {
   const [bag, used, fresh] = [bean('Ridge'), recipe('Used'), recipe('Fresh')];
   await seed(bag, used, fresh, brew(bag, { grind: '12', recipeId: used.id }));

@@ -180,6 +180,17 @@ test('water out of range gets the usual message, however it came about', async (
   expect(stored('recipes')).toEqual([]);
 });
 
+test('a ratio that gives no good water stays in its field, over the water that was typed', async () => {
+  await newRecipe({ Water: '252' });
+  await type('Ratio', ['1', '16', '165']);
+  lacks(/^Water must be/);
+  fireEvent(field('Ratio'), 'blur');
+  sees('Water must be from 10 g to 2000 g');
+  expect(valueOf('Ratio')).toBe('165');
+  await fill({ Ratio: '' });
+  expect(amounts()).toEqual(['15', '252', '16.8']);
+});
+
 test('limits are named inline, and nothing is wrapped or zeroed', async () => {
   await newRecipe({ Dose: '340', Minutes: '', Temperature: '101', Grind: 'g'.repeat(31) });
   await choose('Method', 'Cold brew');

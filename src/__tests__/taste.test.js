@@ -75,6 +75,23 @@ test('a slider that is touched and left at 3 is a score, and scores can be clear
   expect(stored('brews')[1]).toMatchObject({ ...TASTE, notTasted: false });
 });
 
+test.each([
+  ['scrolls the page', [2, -40], 'Not tasted: move a slider'],
+  ['slides the thumb', [40, 2], 'Clear scores'],
+])('a finger on a slider that %s', async (_, [across, down], outcome) => {
+  await launch('/brew/new');
+  const touch = (event, pageX, pageY) =>
+    fireEvent(field('Body'), event, { nativeEvent: { touches: [{ pageX, pageY }] } });
+  touch('touchStart', 200, 600);
+  // The native slider reports a touch that a scroll cancels as it does one that ends.
+  await slide('Body', 'slidingComplete', 3);
+  touch('touchMove', 200 + across, 600 + down);
+  touch('touchMove', 300, 500);
+  touch('touchEnd');
+  await wait();
+  sees(outcome);
+});
+
 test('VoiceOver reads every score out of five', async () => {
   await launch('/brew/new');
   const { accessibilityUnits: units, accessibilityIncrements: increments } = field('Body').props;

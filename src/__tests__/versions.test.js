@@ -1,5 +1,6 @@
 import {
   choose,
+  confirm,
   go,
   lacks,
   launch,
@@ -56,6 +57,18 @@ test('every member lists the whole family, scored as written, and the best is na
   expect([path(), textsIn('version-row').length]).toEqual([`/recipe/${first.id}`, 3]);
   sees('3.7');
   expect(stored('recipes').map(({ status }) => status)).toEqual(['trial', 'trial', 'go_to', 'trial']);
+});
+
+test('a family stays whole when a version in its middle is deleted', async () => {
+  const { first, second } = await seedFamily();
+  await launch(`/recipe/${second.id}`);
+  await tap('Delete');
+  sees(/no longer count for any version/);
+  await confirm('Delete');
+  await go(`/recipe/${first.id}`);
+  expect(textsIn('version-row')[1]).toBe(
+    'Daily v3 | grind 16 · +2 °C | Go-to · 1 brew as written | ★ 4.0 | Best',
+  );
 });
 
 test('the cup behind Save as recipe scores the new version, and is not rewritten', async () => {

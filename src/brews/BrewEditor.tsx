@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { lastCup } from '../domain/bag';
 import { brewForm, type BrewDraft } from '../domain/forms';
-import { blankSetup, copyOf, newBrewDraft, savedBrewDraft, withoutLostGear } from '../domain/prefill';
+import { blankSetup, copyOf, newBrewDraft, resumedSetup, savedBrewDraft } from '../domain/prefill';
 import type { Cup, RecipeWithGear } from '../domain/records';
 import { setupOf } from '../domain/setup';
 import { t } from '../i18n';
@@ -40,12 +40,12 @@ function freshDraft(state: State, again?: Cup, recipe?: RecipeWithGear): BrewDra
   );
 }
 
-const withoutDeleted = (draft: BrewDraft, state: State): BrewDraft => ({
-  ...draft,
-  beanId: find(state.diary, 'beans', draft.beanId)?.id ?? '',
-  recipeId: find(state.diary, 'recipes', draft.recipeId)?.id ?? '',
-  setup: withoutLostGear(draft.setup, selectUnitsAndGear(state)),
-});
+function resumed(draft: BrewDraft, state: State, isSaved: boolean): BrewDraft {
+  const setup = resumedSetup(draft.setup, isSaved, selectUnitsAndGear(state));
+  if (isSaved) return { ...draft, setup };
+  const beanId = find(state.diary, 'beans', draft.beanId)?.id ?? '';
+  return { ...draft, setup, beanId, recipeId: find(state.diary, 'recipes', draft.recipeId)?.id ?? '' };
+}
 
 export function BrewEditor() {
   const {
@@ -70,7 +70,7 @@ export function BrewEditor() {
       title={t(saved ? 'brew.edit' : 'brew.new')}
       schema={schema}
       draft={(state) => (saved ? savedBrewDraft(saved, state.units) : freshDraft(state, cup, recipe))}
-      resume={saved ? undefined : withoutDeleted}
+      resume={(draft, state) => resumed(draft, state, Boolean(saved))}
       save={(values, key) => saveBrew(values, saved, key)}
       afterSave={saved ? undefined : () => showHome('brews')}
       keepsForLater={!saved}

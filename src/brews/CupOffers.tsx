@@ -20,7 +20,7 @@ import { layout } from '../ui/layout';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 import { color, radius, size, space } from '../ui/theme';
-import { useEditSetup, useSetup } from '../widgets/setupForm';
+import { useSetup, useTakeOffer } from '../widgets/setupForm';
 import { useField } from './brewFields';
 
 function offersIn(state: State, beanId: string, recipeId: string | null) {
@@ -69,7 +69,7 @@ const OfferCard = memo(function OfferCard(props: OfferProps & { inUse: boolean }
   const unitsAndGear = useAppSelector(selectUnitsAndGear);
   const recipe = useRecord('recipes', brew.recipeId);
   const { setValue } = useFormContext<BrewDraft>();
-  const edit = useEditSetup();
+  const takeOffer = useTakeOffer();
   const title = joined([
     t(`brew.${isNarrowed ? 'offerOfRecipe' : 'offer'}.${kind}`),
     t('taste.stars', { score: brew.overall }),
@@ -81,8 +81,11 @@ const OfferCard = memo(function OfferCard(props: OfferProps & { inUse: boolean }
   const action = t(kind === 'best' ? 'brew.useBestCup' : 'brew.useLastCup');
 
   function take() {
-    if (recipe && !hasRecipe) setValue('recipeId', recipe.id);
-    edit((draft) => withFill(draft, copyOf(cup, unitsAndGear)));
+    const bringsRecipe = recipe !== undefined && !hasRecipe;
+    if (bringsRecipe) setValue('recipeId', recipe.id);
+    takeOffer((draft) =>
+      withFill(draft, copyOf(cup, unitsAndGear), bringsRecipe || draft.memory.broughtRecipe),
+    );
   }
 
   const body = (

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, use } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RANGE, SCORES } from '../domain/limits';
 import { t } from '../i18n';
@@ -8,22 +8,13 @@ import { Press } from '../ui/Press';
 import { SettingRow } from '../ui/SettingRow';
 import { Text } from '../ui/Text';
 import { color, radius, size } from '../ui/theme';
-import { KeepForLater } from '../widgets/LeaveGuard';
 import { useField } from './brewFields';
 
-/** A cup that cannot be scored yet is kept for later from here. */
 export function OverallScore() {
   const { value, onChange, problem } = useField('overall');
-  const keepForLater = use(KeepForLater);
   return (
     <Card compact>
-      <SettingRow
-        label={t('field.overall')}
-        hint={keepForLater && t('editor.keepForLater')}
-        onHint={keepForLater}
-        problem={problem}
-        least={size.wideControl}
-      >
+      <SettingRow label={t('field.overall')} problem={problem} least={size.wideControl}>
         {SCORES.map((score) => (
           <Score key={score} score={score} chosen={score === value} onChoose={onChange} />
         ))}

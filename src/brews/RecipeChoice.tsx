@@ -4,6 +4,7 @@ import { differences } from '../domain/differences';
 import { copyOf } from '../domain/prefill';
 import type { Cup, RecipeWithGear } from '../domain/records';
 import { setupOf } from '../domain/setup';
+import type { SetupDraft } from '../domain/setupDraft';
 import { canUndo, withFill, withUndo } from '../domain/setupEdits';
 import { t } from '../i18n';
 import { useAppSelector, useAppStore } from '../store/hooks';
@@ -11,7 +12,7 @@ import { findRecipeWithGear, selectRecipeChoices, selectUnitsAndGear } from '../
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Select } from '../ui/Select';
-import { useEditSetup, useSetup } from '../widgets/setupForm';
+import { useEditSetup, useSetup, useTakeOffer } from '../widgets/setupForm';
 import { useField } from './brewFields';
 
 type Props = { recipe?: RecipeWithGear; saved?: Cup };
@@ -46,20 +47,26 @@ export function RecipeChoice({ recipe, saved }: Props) {
 function FillAction({ onOffer }: { onOffer?: RecipeWithGear }) {
   const { draft, reading } = useSetup();
   const unitsAndGear = useAppSelector(selectUnitsAndGear);
-  const edit = useEditSetup();
+  const takeOffer = useTakeOffer();
   if (canUndo(draft)) return <UndoChip />;
   if (!onOffer || differences(setupOf(onOffer), reading.setup, unitsAndGear).length === 0) return null;
   return (
     <Chip
       label={t('brew.useRecipe')}
-      onPress={() => edit((present) => withFill(present, copyOf(onOffer, unitsAndGear)))}
+      onPress={() => takeOffer((present) => withFill(present, copyOf(onOffer, unitsAndGear)))}
     />
   );
 }
 
 const UndoChip = memo(function UndoChip() {
-  const edit = useEditSetup();
+  const takeOffer = useTakeOffer();
+  const { onChange: setRecipe } = useField('recipeId');
+  function undo(draft: SetupDraft) {
+    const undone = withUndo(draft);
+    if (draft.memory.broughtRecipe && !undone.memory.broughtRecipe) setRecipe('');
+    return undone;
+  }
   return (
-    <Chip icon="again" label={t('action.undo')} hint={t('brew.undoHint')} onPress={() => edit(withUndo)} />
+    <Chip icon="again" label={t('action.undo')} hint={t('brew.undoHint')} onPress={() => takeOffer(undo)} />
   );
 });

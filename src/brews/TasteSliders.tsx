@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Card, layout } from '../ui/layout';
 import { BAR_TEXT, SectionTitle, Text } from '../ui/Text';
 import { color, size, space } from '../ui/theme';
+import { useScrollUndo } from '../ui/useScrollUndo';
 import { useField } from './brewFields';
 
 const { min, max } = RANGE.score;
@@ -18,11 +19,12 @@ const { min, max } = RANGE.score;
 export const TasteSliders = memo(function TasteSliders() {
   const { value: taste, onChange } = useField('taste');
   const tasted = isTasted(taste);
+  const scrollUndo = useScrollUndo(taste, onChange);
   const score = (attribute: Attribute) => (value: number) =>
     onChange({ ...taste, [attribute]: value, notTasted: taste.notTasted && false });
   return (
     <Card>
-      <View>
+      <View {...scrollUndo}>
         <View style={[layout.row, styles.head]}>
           <SectionTitle style={layout.fill}>{t('taste.title')}</SectionTitle>
           {tasted ? (

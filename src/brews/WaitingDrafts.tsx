@@ -4,7 +4,9 @@ import { shallowEqual } from 'react-redux';
 import { momentText } from '../domain/dates';
 import { joined } from '../domain/wording';
 import { t } from '../i18n';
+import { find } from '../store/diary';
 import { changeDrafts } from '../store/draftCommands';
+import type { Draft } from '../store/drafts';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
 import { selectBeanLabels } from '../store/labels';
 import type { State } from '../store/state';
@@ -26,13 +28,13 @@ function wordingOf(state: State, key: string) {
   const draft = state.drafts[key];
   if (!draft) return null;
   const { kind, params, values } = draft;
-  const text = (name: string) => (typeof values[name] === 'string' ? values[name] : '');
-  const edited = Boolean(params.id);
+  // An edit holds its changes only.
+  const known: Draft['values'] = { ...find(state.diary, kind, params.id), ...values };
+  const text = (name: string) => (typeof known[name] === 'string' ? known[name] : '');
   const name = kind === 'brews' ? selectBeanLabels(state).get(text('beanId')) : text('name').trim();
-  const isWaitingCup = kind === 'brews' && !edited && !Number.isNaN(Date.parse(text('brewedAt')));
   return {
-    title: joined([t(params.kept ? 'editor.kept' : `draft.${edited ? 'edit' : 'new'}.${kind}`), name]),
-    moment: momentText(isWaitingCup ? text('brewedAt') : draft.changedAt),
+    title: joined([t(params.kept ? 'editor.kept' : `draft.${params.id ? 'edit' : 'new'}.${kind}`), name]),
+    moment: momentText(Number.isNaN(Date.parse(text('brewedAt'))) ? draft.changedAt : text('brewedAt')),
   };
 }
 
@@ -58,7 +60,7 @@ const DraftRow = memo(function DraftRow({ draftKey }: { draftKey: string }) {
   return (
     <View testID="draft-row" style={[layout.row, styles.row]}>
       <View accessible style={layout.fill}>
-        <Text variant="label" numberOfLines={3}>
+        <Text variant="label" numberOfLines={6}>
           {wording.title}
         </Text>
         <Text variant="fine">{wording.moment}</Text>

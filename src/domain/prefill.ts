@@ -6,13 +6,13 @@ import { now } from './merge';
 import type { Bean, Cup, Recipe, RecipeWithGear } from './records';
 import { gearOf, setupOf, type UnitsAndGear } from './setup';
 import { blankDraft, draftOf, type SetupDraft } from './setupDraft';
-import { allEntered } from './setupEdits';
+import { allEntered, inUnits } from './setupEdits';
 import type { Units } from './units';
 import { byAttribute } from './vocabulary';
 
 const DEFAULT_METHOD = 'v60';
 
-export const withoutLostGear = (draft: SetupDraft, unitsAndGear: UnitsAndGear): SetupDraft => ({
+const withoutLostGear = (draft: SetupDraft, unitsAndGear: UnitsAndGear): SetupDraft => ({
   ...draft,
   gearIds: gearOf(draft.gearIds, unitsAndGear).map(({ id }) => id),
 });
@@ -20,6 +20,12 @@ export const withoutLostGear = (draft: SetupDraft, unitsAndGear: UnitsAndGear): 
 /** A cup's or a recipe's setup, for another record. */
 export const copyOf = (source: Cup | RecipeWithGear, unitsAndGear: UnitsAndGear) =>
   withoutLostGear(draftOf(setupOf(source), unitsAndGear.units), unitsAndGear);
+
+/** A stored draft's setup. A saved record keeps its links, whose gear may only be late in arriving. */
+export function resumedSetup(draft: SetupDraft, isSaved: boolean, unitsAndGear: UnitsAndGear) {
+  const present = inUnits(draft, unitsAndGear.units);
+  return isSaved ? present : withoutLostGear(present, unitsAndGear);
+}
 
 export const blankSetup = (units: Units, last?: Cup) =>
   blankDraft(last?.brew.method ?? DEFAULT_METHOD, units);

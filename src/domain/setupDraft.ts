@@ -38,6 +38,8 @@ export type SetupDraft = Record<InputName, string> & {
     entered: Part[];
     /** The draft that Undo returns to. */
     replaced: SetupDraft | null;
+    /** The form's recipe came with an earlier cup, rather than being chosen. */
+    broughtRecipe?: boolean;
   };
 };
 

@@ -12,6 +12,7 @@ import {
 } from './setupDraft';
 import { readSetup, type KeepOffer } from './setupReading';
 import { wholeSeconds } from './typedTime';
+import { shownTemperature, type Units } from './units';
 
 // Every way in which the user changes a setup draft.
 
@@ -23,12 +24,12 @@ const entering = (draft: SetupDraft, parts: readonly Part[]) =>
 /** Takes the present dose and water as the proportion that offers keep. */
 const keepingProportion = (draft: SetupDraft) => remembering(draft, { earlier: readSetup(draft).proportion });
 
-/** Ends the typing of a ratio: the amount that it gave becomes the field's own. One that gave none yet waits. */
+/** Ends the typing of a ratio: the amount that it gave becomes the field's own. One that gave no good one waits. */
 function withRatioApplied(draft: SetupDraft): SetupDraft {
   if (isBlank('ratio', draft)) return { ...draft, ratio: null };
   const { amounts, fields } = readSetup(draft);
   const given = amounts.dose === draft.dose ? 'water' : 'dose';
-  if (fields.ratio.problem || (given === 'water' && !fields.dose.value)) return draft;
+  if (fields.ratio.problem || fields.dose.problem || fields.water.problem) return draft;
   return keepingProportion(entering({ ...draft, ...amounts, ratio: null }, [given]));
 }
 
@@ -84,9 +85,9 @@ export function withUndo(draft: SetupDraft): SetupDraft {
 }
 
 /** Fills in a recipe or an earlier cup. However many follow each other, Undo reaches every entry. */
-export function withFill(draft: SetupDraft, fill: SetupDraft): SetupDraft {
+export function withFill(draft: SetupDraft, fill: SetupDraft, broughtRecipe?: boolean): SetupDraft {
   const own = withUndo(draft);
-  return remembering(fill, { replaced: own.memory.entered.length > 0 ? own : null });
+  return remembering(fill, { replaced: own.memory.entered.length > 0 ? own : null, broughtRecipe });
 }
 
 export function canUndo(draft: SetupDraft): boolean {
@@ -95,5 +96,18 @@ export function canUndo(draft: SetupDraft): boolean {
   return replaced.memory.entered.some(
     (part) =>
       !entered.includes(part) && !isBlank(part, replaced) && textIn(part, replaced) !== textIn(part, draft),
+  );
+}
+
+/** A stored draft in the units that have been chosen since. A temperature that cannot be read stays as typed. */
+export function inUnits(draft: SetupDraft, units: Units): SetupDraft {
+  const { exact, replaced } = draft.memory;
+  const relabelled = remembering({ ...draft, units }, { replaced: replaced && inUnits(replaced, units) });
+  const value = readSetup(draft).setup.tempC;
+  if (value === null || units.tempUnit === draft.units.tempUnit) return relabelled;
+  const text = String(shownTemperature(value, units.tempUnit));
+  return remembering(
+    { ...relabelled, temperature: text },
+    { exact: { ...exact, temperature: { text, value } } },
   );
 }

@@ -3,9 +3,9 @@ import {
   blankSetup,
   newRecipeDraft,
   recipeDraftFromCup,
+  resumedSetup,
   revisionDraft,
   savedRecipeDraft,
-  withoutLostGear,
 } from '../domain/prefill';
 import { t } from '../i18n';
 import { find } from '../store/diary';
@@ -50,14 +50,10 @@ export function RecipeEditor() {
       title={t(opened ? 'recipe.edit' : 'recipe.new')}
       schema={recipeForm}
       draft={draft}
-      resume={
-        opened
-          ? undefined
-          : (values, state) => ({
-              ...values,
-              setup: withoutLostGear(values.setup, selectUnitsAndGear(state)),
-            })
-      }
+      resume={(values, state) => ({
+        ...values,
+        setup: resumedSetup(values.setup, Boolean(opened), selectUnitsAndGear(state)),
+      })}
       save={(values, key) => saveRecipe(values, { opened, brewId: cup?.brew.id }, key)}
       // A recipe made from another page opens, since going back would not show it.
       afterSave={(revise ?? brew) ? (savedId) => showInstead('recipes', savedId) : undefined}

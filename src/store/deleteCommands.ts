@@ -34,11 +34,20 @@ export const deleteBean = (id: string) =>
     return removed(entries, nextStamp, deletedBefore);
   });
 
+/** Its revisions move up to its parent, so that the family stays whole. */
 export const deleteRecipe = (id: string) =>
-  deletion((diary) => [
-    ...removed(entriesIn('recipes', [find(diary, 'recipes', id)])),
-    ...cupsOfRecipe(diary, id).map(({ brew }) => adjusted('brews', brew, { recipeId: null })),
-  ]);
+  deletion((diary) => {
+    const recipe = find(diary, 'recipes', id);
+    const parentRecipeId = recipe?.parentRecipeId;
+    const revisions = liveIn<'recipes'>(diary.records.recipes).filter(
+      (other) => parentRecipeId && other.parentRecipeId === id,
+    );
+    return [
+      ...removed(entriesIn('recipes', [recipe])),
+      ...revisions.map((revision) => adjusted('recipes', revision, { parentRecipeId })),
+      ...cupsOfRecipe(diary, id).map(({ brew }) => adjusted('brews', brew, { recipeId: null })),
+    ];
+  });
 
 export const deleteGear = (id: string) =>
   deletion((diary) => {

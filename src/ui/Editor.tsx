@@ -17,6 +17,8 @@ type Props<Draft, Values> = {
   schema: z.ZodType<Values, Draft>;
   onSave: (values: Values) => Promise<void>;
   onCancel: () => void;
+  /** A third way out, which stands in the title's place. */
+  extra?: { label: string; onPress: () => void };
   children: ReactNode;
 };
 
@@ -28,7 +30,7 @@ const topWithin = (view: View, content: View) =>
 
 /** The frame of the surrounding form: Cancel, Save, and the way to the first field that stops a save. */
 export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Values>) {
-  const { title, schema, onSave, onCancel, children } = props;
+  const { title, schema, onSave, onCancel, extra, children } = props;
   const form = useFormContext<Draft, unknown, Values>();
   const [failure, setFailure] = useState<string>();
   const [refusals, setRefusals] = useState(0);
@@ -77,9 +79,15 @@ export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Va
   const header = (
     <>
       <Button inBar kind="outline" label={t('action.cancel')} onPress={onCancel} />
-      <Text variant="title" role="heading" center {...BAR_TEXT} style={layout.fill}>
-        {title}
-      </Text>
+      {extra ? (
+        <View style={styles.extra}>
+          <Button inBar kind="soft" {...extra} />
+        </View>
+      ) : (
+        <Text variant="title" role="heading" center {...BAR_TEXT} style={layout.fill}>
+          {title}
+        </Text>
+      )}
       <Button inBar label={t('action.save')} onPress={submit} />
     </>
   );
@@ -100,4 +108,4 @@ export function Editor<Draft extends FieldValues, Values>(props: Props<Draft, Va
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: space.sm } });
+const styles = StyleSheet.create({ cards: { gap: space.sm }, extra: { flex: 1, alignItems: 'center' } });

@@ -7,7 +7,7 @@ import { color, radius, size, space } from './theme';
 
 type Props = {
   label: string;
-  /** A value or an action that is one tap away. */
+  /** A value that is one tap away. */
   hint?: string;
   onHint?: () => void;
   /** Stands where a hint would. */
@@ -18,10 +18,9 @@ type Props = {
   children: ReactNode;
 };
 
-/** A label and its control on one line. A hint goes under the label and takes no room of its own, so nothing moves. */
+/** A label and its control on one line. A hint makes a button of the label and takes no more room, so nothing moves. */
 export function SettingRow({ label, hint, onHint, caption, problem, least = size.control, children }: Props) {
   const { fontScale } = useWindowDimensions();
-  const side = [styles.side, { flexBasis: size.rowLabel * fontScale }];
   const name = (
     <Text variant="label" aria-hidden>
       {label}
@@ -30,21 +29,21 @@ export function SettingRow({ label, hint, onHint, caption, problem, least = size
   return (
     <Field problems={[problem]}>
       <View style={styles.row}>
-        {hint ? (
-          <Press aria-label={hint} accessibilityHint={label} onPress={onHint} style={side}>
-            {name}
-            <View style={styles.hint}>
+        <View style={[styles.side, { flexBasis: size.rowLabel * fontScale }]}>
+          {hint ? (
+            <Press aria-label={hint} accessibilityHint={label} onPress={onHint} style={styles.hint}>
+              {name}
               <Text variant="small" tone="accent" numberOfLines={2}>
                 {hint}
               </Text>
-            </View>
-          </Press>
-        ) : (
-          <View style={side}>
-            {name}
-            {caption && <Text variant="fine">{caption}</Text>}
-          </View>
-        )}
+            </Press>
+          ) : (
+            <>
+              {name}
+              {caption && <Text variant="fine">{caption}</Text>}
+            </>
+          )}
+        </View>
         <View style={[styles.control, { flexBasis: least * fontScale }]}>{children}</View>
       </View>
     </Field>
@@ -70,9 +69,11 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   hint: {
-    maxWidth: '100%',
+    minHeight: size.target,
+    justifyContent: 'center',
+    // The label stays where it was.
+    marginLeft: -space.snug,
     paddingHorizontal: space.snug,
-    paddingVertical: space.hair,
     borderRadius: radius.tag,
     backgroundColor: color.highlight,
   },

@@ -17,13 +17,15 @@ export function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEve
 }
 
 const listeners = new Set<() => void>();
-const raise = () => listeners.forEach((listener) => listener());
+
+/** For a tap that puts another control under the finger. */
+export const raiseTapShield = () => listeners.forEach((listener) => listener());
 
 /** For what changes the screen under a finger: as it comes, as it goes, and whenever `showing` changes. */
 export function useTapShield(showing?: string) {
   useLayoutEffect(() => {
-    raise();
-    return raise;
+    raiseTapShield();
+    return raiseTapShield;
   }, [showing]);
 }
 

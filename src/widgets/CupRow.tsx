@@ -62,9 +62,7 @@ export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
         <View style={layout.row}>
           <Tile icon={METHOD_ICONS[brew.method]} />
           <View style={layout.fill}>
-            <Text variant="title" {...NAME_TEXT}>
-              {title}
-            </Text>
+            <Text variant="title">{title}</Text>
             <Text variant="caption" {...NAME_TEXT}>
               {line}
             </Text>

@@ -1,24 +1,26 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { createContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { t } from '../i18n';
 import { Confirm } from '../ui/Confirm';
 import { useBrowserBack } from '../ui/useBrowserBack';
 
-/** Leaves the editor and keeps its draft; undefined where that is not on offer. */
-export const KeepForLater = createContext<(() => void) | undefined>(undefined);
+type Action = { label: string; onPress: () => void };
 
 type Props = {
   changed: boolean;
+  /** The form is a cup that was kept for later, so all of it would be discarded. */
+  isKept: boolean;
   /** Once given, the guard stands down and calls it. */
   leave?: () => void;
   onDiscard: () => Promise<unknown>;
   onKeep?: () => void;
-  children: ReactNode;
+  /** Given Keep for later while that is on offer, and not already in the question. */
+  children: (keep?: Action) => ReactNode;
 };
 
 /** Asks before a changed form is left, by Cancel or a swipe. */
-export function LeaveGuard({ changed, leave, onDiscard, onKeep, children }: Props) {
+export function LeaveGuard({ changed, isKept, leave, onDiscard, onKeep, children }: Props) {
   const navigation = useNavigation();
   const [asked, setAsked] = useState<NavigationAction | null>(null);
   const guarded = changed && !leave;
@@ -35,20 +37,21 @@ export function LeaveGuard({ changed, leave, onDiscard, onKeep, children }: Prop
     setAsked(null);
     answer?.();
   };
+  const keep = onKeep && { label: t('editor.keepForLater'), onPress: answering(onKeep) };
   return (
-    <KeepForLater value={changed && !asked ? onKeep : undefined}>
-      {children}
+    <>
+      {children(changed && !asked ? keep : undefined)}
       {asked && (
         <Confirm
-          title={t('editor.leaveTitle')}
-          body={t('editor.leaveBody')}
+          title={t(isKept ? 'editor.keptTitle' : 'editor.leaveTitle')}
+          body={t(isKept ? 'editor.keptBody' : 'editor.leaveBody')}
           cancel={t('editor.stay')}
           confirm={t('editor.discard')}
-          extra={onKeep && { label: t('editor.keepForLater'), onPress: answering(onKeep) }}
+          extra={keep}
           onCancel={answering()}
           onConfirm={answering(() => void onDiscard().then(() => navigation.dispatch(asked)))}
         />
       )}
-    </KeepForLater>
+    </>
   );
 }

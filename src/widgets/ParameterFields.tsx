@@ -9,27 +9,29 @@ import { durationText, joined, ratioParts } from '../domain/wording';
 import { t } from '../i18n';
 import { Card } from '../ui/layout';
 import { GrindRow, MethodRow, NumberRow, TimeRow, type Typed } from './parameterRows';
-import { useEditSetup, useSetup } from './setupForm';
+import { useSetup, useTakeOffer } from './setupForm';
 
 /** The method and parameters of the surrounding editor's form. Given a recipe, departures show its values. */
 export function ParameterFields({ recipe }: { recipe?: Setup }) {
   const { draft, reading } = useSetup();
   const { amounts, fields, proportion } = reading;
-  const edit = useEditSetup();
+  const takeOffer = useTakeOffer();
   const { isSubmitted } = useFormState({ name: 'setup' });
   const [typingIn, setTypingIn] = useState<Typed | null>(null);
 
   const takeHint = useCallback(
     (field: Parameter) =>
-      edit((present) => hintFor(field, present, readSetup(present), recipe)?.take() ?? present),
-    [edit, recipe],
+      takeOffer((present) => hintFor(field, present, readSetup(present), recipe)?.take() ?? present),
+    [takeOffer, recipe],
   );
 
   // Before Save, a field is judged only once it has been filled and left.
   function problemIn(field: Parameter) {
     if (field === 'method') return undefined;
-    const isLeft = !typingIn || partOf(typingIn) !== field;
-    return isSubmitted || (isLeft && !isBlank(field, draft)) ? fields[field].problem : undefined;
+    const isAmount = field === 'dose' || field === 'water';
+    const isLeft = !typingIn || (partOf(typingIn) !== field && !(isAmount && typingIn === 'ratio'));
+    const isFilled = !isBlank(field, { ...draft, ...amounts });
+    return isSubmitted || (isLeft && isFilled) ? fields[field].problem : undefined;
   }
 
   const row = <Field extends Parameter>(field: Field) => ({

@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { Editor } from '../ui/Editor';
 import { goBack } from '../ui/navigation';
 import { Notice } from '../ui/states';
+import { raiseTapShield } from '../ui/TapShield';
 import { reportFailure, toast } from '../ui/toast';
 import { LeaveGuard } from './LeaveGuard';
 import { HOME, showHome } from './routes';
@@ -21,7 +22,7 @@ type Props<Draft, Values> = Opening & {
   schema: z.ZodType<Values, Draft>;
   /** The values of a fresh editor. Called once, as it opens. */
   draft: (state: State) => Draft;
-  /** Takes out of a stored draft what has been deleted since. */
+  /** Brings a stored draft up to date with the diary and the settings. */
   resume?: (draft: Draft, state: State) => Draft;
   save: (values: Values, draftKey: string) => Command<string>;
   afterSave?: (id: string) => void;
@@ -65,6 +66,7 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
   }
 
   function startAfresh() {
+    raiseTapShield();
     form.reset(start.fresh);
     setInterruptedAt(undefined);
   }
@@ -73,18 +75,27 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
     <FormProvider {...form}>
       <LeaveGuard
         changed={changed}
+        isKept={Boolean(params.kept)}
         leave={ending?.leave}
         onDiscard={() => reportFailure(keeper.close(keeper.drop))}
         onKeep={props.keepsForLater ? keepForLater : undefined}
       >
-        <Editor title={title} schema={schema} onSave={write} onCancel={() => goBack(HOME[kind])}>
-          {interruptedAt && (
-            <Notice text={t('editor.restored', { date: momentText(interruptedAt) })}>
-              <Button inBar kind="plain" label={t('editor.startAfresh')} onPress={startAfresh} />
-            </Notice>
-          )}
-          {children}
-        </Editor>
+        {(keep) => (
+          <Editor
+            extra={keep}
+            title={title}
+            schema={schema}
+            onSave={write}
+            onCancel={() => goBack(HOME[kind])}
+          >
+            {interruptedAt && (
+              <Notice text={t('editor.restored', { date: momentText(interruptedAt) })}>
+                <Button inBar kind="plain" label={t('editor.startAfresh')} onPress={startAfresh} />
+              </Notice>
+            )}
+            {children}
+          </Editor>
+        )}
       </LeaveGuard>
     </FormProvider>
   );

@@ -2,6 +2,7 @@ import { createContext, use, useCallback, useMemo, type ReactNode } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { SetupDraft } from '../domain/setupDraft';
 import { readSetup, type SetupReading } from '../domain/setupReading';
+import { raiseTapShield } from '../ui/TapShield';
 
 type Form = { setup: SetupDraft };
 
@@ -22,5 +23,17 @@ export function useEditSetup() {
   return useCallback(
     (change: (draft: SetupDraft) => SetupDraft) => setValue('setup', change(getValues('setup'))),
     [getValues, setValue],
+  );
+}
+
+/** The same for an offer, whose place something else takes at once. */
+export function useTakeOffer() {
+  const edit = useEditSetup();
+  return useCallback<typeof edit>(
+    (change) => {
+      raiseTapShield();
+      edit(change);
+    },
+    [edit],
   );
 }
