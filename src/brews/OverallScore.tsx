@@ -1,24 +1,31 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RANGE, SCORES } from '../domain/limits';
 import { t } from '../i18n';
-import { Card } from '../ui/layout';
+import { Field } from '../ui/Field';
+import { Card, layout, Wrap } from '../ui/layout';
 import { Press } from '../ui/Press';
-import { SettingRow } from '../ui/SettingRow';
 import { Text } from '../ui/Text';
-import { color, radius, size } from '../ui/theme';
+import { color, radius, size, space } from '../ui/theme';
 import { useField } from './brewFields';
 
 export function OverallScore() {
   const { value, onChange, problem } = useField('overall');
   return (
     <Card compact>
-      <SettingRow label={t('field.overall')} problem={problem} least={size.wideControl}>
-        {SCORES.map((score) => (
-          <Score key={score} score={score} chosen={score === value} onChoose={onChange} />
-        ))}
-      </SettingRow>
+      <Field problems={[problem]}>
+        <Wrap style={styles.row}>
+          <Text variant="label" aria-hidden style={layout.grow}>
+            {t('field.overall')}
+          </Text>
+          <View style={styles.scores}>
+            {SCORES.map((score) => (
+              <Score key={score} score={score} chosen={score === value} onChoose={onChange} />
+            ))}
+          </View>
+        </Wrap>
+      </Field>
     </Card>
   );
 }
@@ -44,6 +51,8 @@ const Score = memo(function Score({ score, chosen, onChoose }: ScoreProps) {
 });
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'center' },
+  scores: { flexDirection: 'row', gap: space.xs, flexBasis: size.wideControl, flexGrow: 1 },
   score: {
     flex: 1,
     minHeight: size.target,

@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
     flexGrow: 4,
     minWidth: 0,
     minHeight: size.target,
-    alignItems: 'flex-start',
     justifyContent: 'center',
   },
   control: {
@@ -74,7 +73,7 @@ const styles = StyleSheet.create({
     // The label stays where it was.
     marginLeft: -space.snug,
     paddingHorizontal: space.snug,
-    borderRadius: radius.tag,
+    borderRadius: radius.field,
     backgroundColor: color.highlight,
   },
 });
