@@ -33,7 +33,7 @@ if (faults.length > 0) throw new Error(faults.join('\n'));
 module.exports = {
   name: 'Coffee Diary',
   slug: 'coffee-tasting-diary',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'coffeediary',
   platforms: ['ios', 'web'],
   orientation: 'portrait',

@@ -208,9 +208,13 @@ test('Delete all data hints at capitals, and says whether iCloud has been cleare
   expect(textIn(account)).not.toContain('Private');
 });
 
-test.each(['bean', 'brew', 'recipe', 'equipment'])(
-  'Save in a %s editor left untouched during another phone’s Delete all data brings nothing back',
-  async (kind) => {
+test.each([
+  ...['bean', 'brew', 'recipe', 'equipment'].map((kind) => [`/${kind}/ID/edit`, kind]),
+  ['/recipe/new?revise=ID', 'recipe'],
+  ['/recipe/new?brew=ID', 'brew'],
+])(
+  'Save at %s, left untouched during another phone’s Delete all data, brings nothing back',
+  async (url, kind) => {
     const [bag, mill] = [bean('Old'), gear('Old', 'grinder')];
     const built = {
       bean: bag,
@@ -219,7 +223,7 @@ test.each(['bean', 'brew', 'recipe', 'equipment'])(
       recipe: recipe('Old', { gear: [mill] }),
     };
     putFile(account, 'diary-old.json', { format: 1, records: entries(Object.values(built)) });
-    await launch(`/${kind}/${built[kind].id}/edit`);
+    await launch(url.replace('ID', built[kind].id));
     const other = await createPhone({ account });
     await other.run(deleteAll());
     await act(() => other.sync());

@@ -4,6 +4,7 @@ import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'rea
 import type { z } from 'zod';
 import { momentText } from '../domain/dates';
 import { t } from '../i18n';
+import { lastWipe } from '../store/diary';
 import { draftKey, type Opening } from '../store/drafts';
 import { useAppStore } from '../store/hooks';
 import type { Command, State } from '../store/state';
@@ -39,7 +40,12 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
   const [start] = useState(() => {
     const state = store.getState();
     const [fresh, stored] = [draft(state), state.drafts[key]];
-    return { fresh, stored, values: stored ? resume({ ...fresh, ...stored.values }, state) : fresh };
+    return {
+      fresh,
+      stored,
+      wipe: lastWipe(state.diary),
+      values: stored ? resume({ ...fresh, ...stored.values }, state) : fresh,
+    };
   });
   const liveForm = useForm<Draft, unknown, Values>({
     defaultValues: start.values as DefaultValues<Draft>,
@@ -54,6 +60,9 @@ export function RecordEditor<Draft extends FieldValues, Values>(props: Props<Dra
   const [ending, setEnding] = useState<{ leave: () => void }>();
 
   async function write(values: Values) {
+    // An untouched editor holds only what it copied, which Delete all data on another phone has removed.
+    if (!changed && lastWipe(store.getState().diary) !== start.wipe)
+      throw new Error(t('sync.deletedMeanwhile'));
     const id = await keeper.close(() => store.dispatch(save(values, key)));
     setEnding({ leave: () => afterSave(id) });
     toast(t('saved'));
