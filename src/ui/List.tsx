@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, SectionList, StyleSheet, View } from 'react-native';
 import { List as PaperList } from 'react-native-paper';
 import { usePagePadding } from './Screen';
@@ -60,24 +60,35 @@ type Props = {
   footerRoom?: number;
 };
 
-export function List({ sections, header, empty, showing, reveal, footerRoom = 0 }: Props) {
+export function List({ sections, showing, reveal, ...rest }: Props) {
   const list = useRef<SectionList<unknown, Section>>(null);
-  const filled = sections.filter(({ data }) => data.length > 0);
+  const filled = useMemo(() => sections.filter(({ data }) => data.length > 0), [sections]);
   const shown = useRef(showing);
   // A covered list has no layout in a browser.
-  useFocusEffect(
-    useCallback(() => {
-      if (shown.current !== showing) scrollToTop(list.current);
-      shown.current = showing;
-    }, [showing]),
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || shown.current === showing) return;
+    scrollToTop(list.current);
+    shown.current = showing;
+  }, [isFocused, showing]);
+  const { generation, seeking } = useReveal(list, reveal, (key) =>
+    isFocused ? placeIn(filled, key) : undefined,
   );
-  const { generation, seeking } = useReveal(list, reveal, (key) => placeIn(filled, key));
+  return <Cells key={generation} list={list} sections={filled} seeking={seeking} {...rest} />;
+}
+
+type CellsProps = Omit<Props, 'showing' | 'reveal'> & {
+  list: Ref<SectionList<unknown, Section>>;
+  seeking: ReturnType<typeof useReveal>['seeking'];
+};
+
+// Apart from `List`, so that no row is drawn again when a screen covers it or leaves.
+const Cells = memo(function Cells({ list, sections, header, empty, footerRoom = 0, seeking }: CellsProps) {
   const padding = usePagePadding();
   return (
     <SectionList
-      key={generation}
       ref={list}
-      sections={filled}
+      sections={sections}
       renderSectionHeader={renderHeading}
       stickySectionHeadersEnabled={false}
       initialNumToRender={header ? FIRST_CELLS.underHeader : FIRST_CELLS.plain}
@@ -98,7 +109,7 @@ export function List({ sections, header, empty, showing, reveal, footerRoom = 0 
       {...seeking}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },

@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { SectionList } from 'react-native';
 
 const STEP_MS = 32;
@@ -17,16 +16,6 @@ export const scrollToTop = (list: Scrollable) =>
 const scrollToCell = (list: Scrollable, cell: number, viewPosition = 0) =>
   list?.scrollToLocation({ sectionIndex: 0, itemIndex: cell, viewPosition, animated: false });
 
-/** `useIsFocused` would draw a list's rows again whenever a screen covers it or leaves. */
-function useIsFocusedWhile(wanted: boolean) {
-  const navigation = useNavigation();
-  const onFocus = useCallback(
-    (listener: () => void) => navigation.addListener('focus', listener),
-    [navigation],
-  );
-  return useSyncExternalStore(onFocus, () => wanted && navigation.isFocused());
-}
-
 /**
  * Scrolls a list to a row. Rows differ in height, so the list can only reach one that it has measured:
  * it is drawn afresh, since an inserted row outdates the measures below it, and walks down from its top.
@@ -42,8 +31,7 @@ export function useReveal(
   const [reached, setReached] = useState<string>();
   const missed = useRef(false);
 
-  // A covered list has no layout in a browser.
-  const found = useIsFocusedWhile(key !== asked.key) && key !== undefined && placeOf(key);
+  const found = key !== undefined && key !== asked.key && placeOf(key);
   if (found) {
     const isFar = found.row > NEAR_TOP;
     setAsked({ key, isFar, generation: asked.generation + (isFar ? 1 : 0) });
