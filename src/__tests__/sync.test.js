@@ -208,6 +208,25 @@ test('Delete all data hints at capitals, and says whether iCloud has been cleare
   expect(textIn(account)).not.toContain('Private');
 });
 
+test('a wipe whose date is in doubt does not claim to have taken everything', async () => {
+  putBeans('Private');
+  await launch('/settings');
+  act(() => setOnline(false));
+  const today = Date.now();
+  jest.setSystemTime(today + 1500 * 86_400_000);
+  await fill({ 'Type DELETE to confirm': 'DELETE' });
+  await tap('Delete all data');
+  jest.setSystemTime(today);
+  act(() => setOnline(true));
+  await wait();
+  sees(/clock was wrong/);
+  lacks(/iCloud has been cleared/);
+  await fill({ 'Type DELETE to confirm': 'DELETE' });
+  await tap('Delete all data');
+  await wait(1000);
+  sees(/iCloud has been cleared/);
+});
+
 test.each([
   ...['bean', 'brew', 'recipe', 'equipment'].map((kind) => [`/${kind}/ID/edit`, kind]),
   ['/recipe/new?revise=ID', 'recipe'],

@@ -21,7 +21,7 @@ export function DeleteAllCard() {
   const outcome = useAppSelector(({ diary, sync }) => {
     const wipe = lastWipe(diary);
     if (wipe?.updatedAt !== sync.clearedWipe) return wipe && t('settings.notCleared');
-    return t('settings.cleared', { date: momentText(wipe.createdAt) });
+    return wipe.at ? t('settings.cleared', { date: momentText(wipe.at) }) : t('settings.clearedInDoubt');
   });
   const word = typed.normalize('NFKC').trim();
   const confirmed = word === t('settings.deleteWord');

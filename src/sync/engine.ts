@@ -70,8 +70,9 @@ export async function createEngine(store: Store, db: Database, cloud: SyncStore)
     const stalled = wasStalled && cursor === place().cursor;
     if (foreign || complete || stalled) await setRestoring(false);
     if (foreign) return { syncState: looking ? 'syncing' : 'error', looking, paused: !looking };
+    const isUpToDate = complete && (await db.queuePage()).length === 0;
     return {
-      syncState: complete ? 'idle' : 'syncing',
+      syncState: isUpToDate ? 'idle' : 'syncing',
       lastSyncAt: now(),
       looking,
       paused: false,

@@ -6,12 +6,15 @@ import { TimeoutError, withTimeout } from './time';
 const TIMEOUT_MS = 35_000;
 /** A read blocks until its file is downloaded. After this long it is left running, and the pass goes on. */
 const READ_MS = 3000;
-/** Each running read holds a native thread. */
+/** Each running read holds a native thread. Stuck files are tried again only while half are free. */
 const RUNNING_READS = 24;
 /** A read may never return, so another is started after this long, and again after twice as long. */
 const RETRY_MS = 120_000;
 /** A file cut off inside a character fails to read just as one does that failed to download. */
 const REFUSALS_OF_A_TORN_FILE = 3;
+
+/** Stands for the text of such a file. */
+export const UNREADABLE = '\ufffd';
 
 export type FileState = { signature: string; modifiedAt: string };
 
@@ -36,7 +39,7 @@ export function createDrive(connect: () => CloudStorage) {
   function mayRead(name: string) {
     const earlier = [...running].filter((read) => read.name === name);
     const isOverdue = earlier.every(({ startedAt }, tries) => Date.now() - startedAt > RETRY_MS * 2 ** tries);
-    return isOverdue && running.size < RUNNING_READS;
+    return isOverdue && running.size < (earlier.length > 0 ? RUNNING_READS / 2 : RUNNING_READS);
   }
 
   async function readToEnd(name: string): Promise<string | null> {
@@ -49,7 +52,7 @@ export function createDrive(connect: () => CloudStorage) {
     } catch (error) {
       if ((error as { code?: string }).code !== 'ERR_READ_ERROR') return null;
       refusals.set(name, (refusals.get(name) ?? 0) + 1);
-      return refusals.get(name)! >= REFUSALS_OF_A_TORN_FILE ? '' : null;
+      return refusals.get(name)! >= REFUSALS_OF_A_TORN_FILE ? UNREADABLE : null;
     } finally {
       running.delete(read);
     }

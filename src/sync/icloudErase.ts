@@ -30,6 +30,8 @@ export async function erase(drive: Drive, index: TextIndex, ledger: Ledger, dele
     if (!known.signature && !known.torn) return false;
     const predatesWipe = known.oldest !== undefined && isWiped({ updatedAt: known.oldest }, deletions.wipe);
     if (known.newer) return !predatesWipe;
+    // It may hold text from before the wipe, and the only copy of what came after.
+    if (known.unreadable && deletions.wipe && !predatesWipe) return false;
     if (!predatesWipe && !(await index.idsIn(name)).some(isDeleted)) return true;
 
     const text = await drive.read(name, known.signature);

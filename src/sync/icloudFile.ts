@@ -55,5 +55,6 @@ export function outlineOf(stored: unknown) {
   };
 }
 
-/** The ids that can be made out in a file that does not parse. */
-export const idsInTornText = (text: string) => Array.from(text.matchAll(/"id":"([^"]+)"/g), ([, id]) => id!);
+/** The values of a field that can be made out in a file that does not parse. */
+export const valuesInTornText = (text: string, field: 'id' | 'updatedAt') =>
+  Array.from(text.matchAll(new RegExp(`"${field}":"([^"]+)"`, 'g')), ([, value]) => value!);

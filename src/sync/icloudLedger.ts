@@ -28,9 +28,11 @@ const ledgerSchema = z
         readAt: z.string(),
         /** A file never drops an entry, so a lower count means that records were lost. */
         count: z.number(),
-        /** The earliest time at which anything in it that is not a tombstone was saved. */
+        /** The earliest time at which anything in it that is not a tombstone was saved, or joined. */
         oldest: z.string().optional(),
         torn: z.boolean().optional(),
+        /** Counted as torn, though it may only have failed to download. */
+        unreadable: z.boolean().optional(),
         newer: z.boolean().optional(),
       }),
     ),

@@ -1,6 +1,7 @@
+import { laterOf } from '../domain/merge';
 import { TEXT_COLLECTIONS, type SyncRecord } from '../domain/records';
-import type { Drive, FileState } from './icloudDrive';
-import { FILES_AT_ONCE, idsInTornText, outlineOf, parseFile } from './icloudFile';
+import { UNREADABLE, type Drive, type FileState } from './icloudDrive';
+import { FILES_AT_ONCE, outlineOf, parseFile, valuesInTornText } from './icloudFile';
 import { doubt, tick, type Ledger, type TextIndex } from './icloudLedger';
 import type { Pulled } from './SyncStore';
 
@@ -23,14 +24,15 @@ async function noteFile(ledger: Ledger, index: TextIndex, name: string, state: F
   }
   if (file === 'torn') {
     if (known?.count) doubt(ledger, name);
-    await index.note(name, idsInTornText(text));
+    await index.note(name, valuesInTornText(text, 'id'));
     // Without a signature it is tried again in every round.
     ledger.files[name] = {
       signature: null,
       readAt: ledger.clock,
       count: 0,
-      oldest: state.modifiedAt,
+      oldest: [state.modifiedAt, ...valuesInTornText(text, 'updatedAt')].sort()[0],
       torn: true,
+      unreadable: text === UNREADABLE,
     };
     return [];
   }
@@ -39,7 +41,7 @@ async function noteFile(ledger: Ledger, index: TextIndex, name: string, state: F
   const contents = file.records.map(outlineOf).filter(({ hasContent }) => hasContent);
   const texts = contents.filter(({ collection }) => collection && TEXT_COLLECTIONS.includes(collection));
   await index.note(name, [...new Set(texts.map(({ id }) => id))]);
-  const [oldest] = contents.map(({ updatedAt }) => updatedAt).sort();
+  const [oldest] = contents.map(({ updatedAt, joinedAt }) => laterOf(updatedAt, joinedAt)).sort();
   ledger.files[name] = {
     signature: state.signature,
     readAt: tick(ledger),

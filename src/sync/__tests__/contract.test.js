@@ -83,6 +83,23 @@ describe.each([
     expect((await drain(b, until)).records).toEqual(expect.arrayContaining(old));
   });
 
+  test('delivers a record again with the one that it travels with', async () => {
+    const [companion, next] = entries([bean('Companion'), bean('Next')]);
+    await a.store.push([companion]);
+    const { until } = await drain(b, null);
+    await a.store.push([companion, next]);
+    expect((await drain(b, until)).records).toEqual([companion, next]);
+  });
+
+  test('never lets a record take the place of a version that beats it', async () => {
+    const [later] = entries([bean('Later')]);
+    const earlier = { ...later.record, name: 'Earlier', updatedAt: '2001-01-01T00:00:00.000Z' };
+    await a.store.push([later]);
+    await drain(a, null);
+    await b.store.push([{ ...later, record: earlier }]);
+    expect((await drain(b, null)).records).toContainEqual(later);
+  });
+
   test('carries a large push whole', async () => {
     const sent = entries(
       Array.from({ length: 300 }, () => bean('Big', { flavourNotes: 'n'.repeat(10_000) })),

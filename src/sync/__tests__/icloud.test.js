@@ -181,6 +181,17 @@ test('a read that never returns holds up no upload, and is tried again without p
   expect(phone.beanNames()).toEqual(['First', 'Other', 'Second']);
 });
 
+test('reads of stuck files, however often they are tried again, leave room for other files', async () => {
+  for (let n = 0; n < 8; n++) {
+    putFile(account, `diary-stuck-${n}.json`, { format: 1, records: [] });
+    phone.drive.stuck.add(`diary-stuck-${n}.json`);
+  }
+  for (let minute = 0; minute < 20; minute++) await wait(60_000).then(phone.sync);
+  putFile(account, 'diary-other.json', { format: 1, records: entries([bean('Other')]) });
+  await phone.sync();
+  expect(phone.beanNames()).toEqual(['First', 'Other']);
+});
+
 test('a file arrives even when every read of it outlasts a pass', async () => {
   putFile(account, 'diary-other.json', { format: 1, records: entries([bean('Other')]) });
   phone.drive.faults.readFile = (read) => new Promise((resolve) => setTimeout(resolve, 20_000)).then(read);

@@ -245,3 +245,64 @@ test('a phone updated from release 1.0.0 erases the notes that its deletions lef
   await updated.sync();
   expect(textIn(account)).not.toContain('Private');
 });
+
+test('a torn file that was written to after an offline wipe loses its old text too', async () => {
+  const unseen = brew(bag, { notes: 'Old, unseen' });
+  await a.run(deleteAll());
+  await wait(DAY);
+  const text = JSON.stringify({ format: 1, records: entries([unseen]) }).slice(0, -3);
+  putFile(account, 'diary-torn.json', text, { mtimeMs: Date.now() });
+  putFile(account, 'diary-empty.json', '', { mtimeMs: Date.now() });
+  await syncAll(a);
+  expect([a.isCleared(), textIn(account).includes('Old')]).toEqual([true, false]);
+});
+
+test('a wipe is not called cleared while a file written after it fails to read', async () => {
+  await b.logCup(bag, 'Old, unseen');
+  await a.run(deleteAll());
+  await wait(DAY);
+  await b.addBean('New');
+  await b.sync();
+  const [name, file] = [...account.files].find(([, { text }]) => text.includes('unseen'));
+  putFile(account, name, file.text, { mtimeMs: file.mtimeMs, notUtf8: true });
+  await syncAll(a);
+  expect([a.isCleared(), textIn(account).includes('unseen')]).toEqual([false, true]);
+  putFile(account, name, file.text, { mtimeMs: file.mtimeMs });
+  await syncAll(a);
+  expect([a.isCleared(), textIn(account).includes('Old'), a.beanNames()]).toEqual([true, false, ['New']]);
+});
+
+test('deleting a cup does not read all of a diary that joined after a wipe', async () => {
+  await b.run(deleteAll());
+  await syncAll(b);
+  a = await createPhone({ account });
+  a.drive.signedIn = false;
+  await a.sync();
+  await a.add(bag);
+  const [cup] = await fillFiles(20);
+  a.drive.signedIn = true;
+  await syncAll(a);
+  a.drive.calls.length = 0;
+  await a.run(deleteBrew(cup.id));
+  await a.sync();
+  expect(textIn(account)).not.toContain('Old 0.0');
+  expect(callsTo(a, 'readFile')).toBeLessThanOrEqual(4);
+});
+
+test('a pass that ends by finding its append undone does not say "Up to date"', async () => {
+  const doomed = await a.logCup(bag, 'Private');
+  await b.addBean('First');
+  await syncAll(a, b);
+  const [name, before] = [...account.files].find(([, { text }]) => text.includes('First'));
+  await b.addBean('Second');
+  await b.run(deleteBrew(doomed));
+  b.drive.faults.writeFile = (write) => {
+    write();
+    if (!textIn(account).includes('Private')) putFile(account, name, before.text);
+  };
+  await b.sync();
+  expect([b.queued() > 0, b.report().syncState]).toEqual([true, 'syncing']);
+  b.drive.faults = {};
+  await b.sync();
+  expect([textIn(account).includes('Second'), b.report().syncState]).toEqual([true, 'idle']);
+});
