@@ -72,7 +72,26 @@ export const gearRowExtras = (gear: readonly Gear[]) => extraLines(gear, (item) 
 const roaster = (bean: Bean) => bean.roaster;
 const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);
 
-export const beanLabels = (beans: readonly Bean[]) => toldApart(beans, [roaster, roastDate]);
+/** Years of bags share a few names, and a screen shows a few bags, so a name is worked out when it is asked for. */
+export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get'> {
+  const byName = new Map<string, Bean[]>();
+  const namesakesOf = new Map<string, Bean[]>();
+  for (const bean of beans) {
+    const namesakes = byName.get(bean.name.toLowerCase()) ?? [];
+    namesakes.push(bean);
+    byName.set(bean.name.toLowerCase(), namesakes);
+    namesakesOf.set(bean.id, namesakes);
+  }
+  const labels = new Map<string, string>();
+  return {
+    get(id) {
+      const namesakes = labels.has(id) ? undefined : namesakesOf.get(id);
+      if (namesakes)
+        toldApart(namesakes, [roaster, roastDate]).forEach((label, key) => labels.set(key, label));
+      return labels.get(id);
+    },
+  };
+}
 
 export const recipeLabels = (recipes: readonly Recipe[]) =>
   toldApart(recipes, [(recipe) => joined([t(`method.${recipe.method}`), ratioText(recipe)])]);
