@@ -8,9 +8,10 @@ import { loadSettings } from '../store/settings';
 import { createStore } from '../store/state';
 import { createEngine } from '../sync/engine';
 import { platformStore } from '../sync/platformStore';
+import { afterHandOver } from './handOver';
 
 async function openDiary() {
-  const db = await openDatabase('diary.db');
+  const db = await afterHandOver(openDatabase('diary.db'));
   const store = createStore(db);
   await Promise.all([store.dispatch(loadFirstScreen()), store.dispatch(loadSettings())]);
   const cloud = platformStore(db);
