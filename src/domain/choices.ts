@@ -73,7 +73,7 @@ const roaster = (bean: Bean) => bean.roaster;
 const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);
 
 /** Years of bags share a few names, and a screen shows a few bags, so a name is worked out when it is asked for. */
-export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get'> {
+export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get' | 'has'> {
   const byName = new Map<string, Bean[]>();
   const namesakesOf = new Map<string, Bean[]>();
   for (const bean of beans) {
@@ -84,6 +84,7 @@ export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get'> {
   }
   const labels = new Map<string, string>();
   return {
+    has: (id) => namesakesOf.has(id),
     get(id) {
       const namesakes = labels.has(id) ? undefined : namesakesOf.get(id);
       if (namesakes)

@@ -44,16 +44,15 @@ export function tastedMonths(allCups: readonly Cup[]): { month: number; tally: T
   return [...tallies].flatMap(([month, tally]) => (tally.tasted > 0 ? { month, tally } : [])).reverse();
 }
 
-/** The most brewed beans; a tie goes to the one brewed last. */
-export function topBeans<B>(cups: readonly Cup[], beanOf: (id: string) => B | undefined) {
-  return [...talliesBy(cups, (brew) => brew.beanId)]
-    .flatMap(([id, tally], recency) => {
-      const bean = beanOf(id);
-      return bean ? [{ bean, tally, recency }] : [];
-    })
+/** The most brewed of the beans that are known; a tie goes to the one brewed last. */
+export const topBeans = (cups: readonly Cup[], isKnown: (beanId: string) => boolean) =>
+  Array.from(
+    talliesBy(cups, (brew) => brew.beanId),
+    ([id, tally], recency) => ({ id, tally, recency }),
+  )
+    .filter(({ id }) => isKnown(id))
     .sort((a, b) => b.tally.count - a.tally.count || a.recency - b.recency)
     .slice(0, TOP_BEANS);
-}
 
 export const sharedTraits = (tallies: Tally[]) =>
   ATTRIBUTES.filter((attribute) => tallies.every((tally) => meanOf(tally, attribute) >= SHARED_TRAIT_MEAN));

@@ -122,14 +122,20 @@ export const isLiveEntry = (entry: SyncRecord): entry is LiveEntry => !entry.rec
 
 export const keyOf = (collection: Collection, id: string) => `${collection}/${id}`;
 
-// Loose, so that fields written by a later release survive an edit made in this one.
-const readers = new Map<unknown, z.ZodType<Live>>(COLLECTIONS.map((name) => [name, schemas[name].loose()]));
+const compiled = new Map<Collection | 'tombstone', z.ZodType<StoredRecord>>();
+
+/** A compiled schema reads a long diary several times faster. Each is compiled when it is first needed. */
+function readerOf(kind: Collection | 'tombstone') {
+  // Loose, so that fields written by a later release survive an edit made in this one.
+  if (!compiled.has(kind))
+    compiled.set(kind, z.compile(kind === 'tombstone' ? tombstone : schemas[kind].loose()));
+  return compiled.get(kind)!;
+}
 
 /** The one check for whatever comes from the database or from iCloud. Null means unreadable. */
 export function readRecord(candidate: unknown): SyncRecord | null {
-  const entry = candidate as Partial<SyncRecord> | null | undefined;
-  const reader = readers.get(entry?.collection);
-  if (!reader || !entry?.collection) return null;
-  const { data } = (entry.record?.deletedAt ? tombstone : reader).safeParse(entry.record);
-  return data ? { collection: entry.collection, record: data } : null;
+  const { collection, record } = (candidate ?? {}) as Partial<SyncRecord>;
+  if (!collection || !COLLECTIONS.includes(collection)) return null;
+  const { data } = readerOf(record?.deletedAt ? 'tombstone' : collection).safeParse(record);
+  return data ? { collection, record: data } : null;
 }

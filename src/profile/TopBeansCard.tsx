@@ -9,11 +9,11 @@ import { TasteOverlay } from '../widgets/TasteRadar';
 
 export function TopBeansCard({ cups }: { cups: readonly Cup[] }) {
   const labels = useAppSelector(selectBeanLabels);
-  const top = topBeans(cups, (id) => labels.get(id));
+  const top = topBeans(cups, labels.has);
   const traits = sharedTraits(top.map(({ tally }) => tally)).map((trait) => t(`attribute.${trait}`));
   return (
     <Card title={t('profile.topBeans')} testID="top-beans">
-      <TasteOverlay profiles={top.map(({ bean, tally }) => ({ name: bean, tally }))} />
+      <TasteOverlay profiles={top.map(({ id, tally }) => ({ name: labels.get(id)!, tally }))} />
       <Fact
         label={t('profile.sharedTraits')}
         value={

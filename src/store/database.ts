@@ -1,7 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Brew, Live, SyncRecord } from '../domain/records';
+import { readRecord, type Brew, type Collection, type Live, type SyncRecord } from '../domain/records';
 import { parseJson } from './json';
-import { readQuickly } from './quickRead';
 
 const FORMAT = 1;
 const NEWEST_BREWS = 20;
@@ -13,7 +12,7 @@ export class NewerDatabaseError extends Error {}
 export type Row = { position: number; collection: string; id: string; body: string };
 
 /** The bodies of a page's brews and links, joined by commas: a string costs far less to hand over than rows. */
-export type HistoryPage = { rowCount: number; brews: string | null; links: string | null };
+type HistoryPage = { rowCount: number; brews: string | null; links: string | null };
 
 /** Small named JSON values that must change together with the records, such as the sync cursor. */
 export type Meta = Record<string, unknown>;
@@ -68,7 +67,15 @@ function lookupOf({ collection, record }: SyncRecord): string | null {
   return collection === 'brewEquipment' ? (record as Live<'brewEquipment'>).brewId : null;
 }
 
-export const recordIn = ({ collection, body }: Row) => readQuickly({ collection, record: parseJson(body) });
+export const recordIn = ({ collection, body }: Row) => readRecord({ collection, record: parseJson(body) });
+
+/** The page's records, unless one of its rows is damaged. */
+export function recordsIn({ rowCount, brews, links }: HistoryPage) {
+  const read = (collection: Collection, bodies: string | null) =>
+    ((parseJson(`[${bodies ?? ''}]`) ?? []) as unknown[]).map((record) => readRecord({ collection, record }));
+  const entries = read('brews', brews).concat(read('brewEquipment', links));
+  return entries.length === rowCount && entries.every((entry) => entry !== null) ? entries : null;
+}
 
 export async function openDatabase(name: string) {
   const db = await openDatabaseAsync(name);

@@ -1,8 +1,7 @@
 import type { Collection, SyncRecord } from '../domain/records';
-import { recordIn, type Database, type Row } from './database';
+import { recordIn, recordsIn, type Database, type Row } from './database';
 import { revisionOf, type Diary } from './diary';
 import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
-import { intactRecords } from './quickRead';
 import { historyLoaded, rowsLoaded, type Command, type State, type UnreadableRow } from './state';
 
 /** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */
@@ -36,14 +35,9 @@ async function readHistory(db: Database, diary: Diary) {
   async function takePages() {
     while (nextPage < pageCount) {
       const page = nextPage++;
-      const intact = intactRecords(await db.historyPage(page));
-      if (intact) {
-        intact.brews.forEach((brew) => revision.take('brews', brew));
-        intact.links.forEach((link) => revision.take('brewEquipment', link));
-      } else {
-        const { records } = readRows(await db.historyRows(page), unreadable);
-        for (const { collection, record } of records) revision.take(collection, record);
-      }
+      const records =
+        recordsIn(await db.historyPage(page)) ?? readRows(await db.historyRows(page), unreadable).records;
+      for (const { collection, record } of records) revision.take(collection, record);
     }
   }
   await Promise.all(Array.from({ length: PAGES_AHEAD }, takePages));

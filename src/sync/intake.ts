@@ -1,10 +1,9 @@
 import { beats } from '../domain/merge';
-import { keyOf, TEXT_COLLECTIONS, type SyncRecord } from '../domain/records';
+import { keyOf, readRecord, TEXT_COLLECTIONS, type SyncRecord } from '../domain/records';
 import { isWiped } from '../domain/wipe';
 import type { Database } from '../store/database';
 import { entriesOf, lastWipe, ownVersion, type Diary } from '../store/diary';
 import { wholeState } from '../store/load';
-import { readQuickly } from '../store/quickRead';
 import type { Store } from '../store/state';
 import type { Bookmark } from './bookmark';
 import type { Pulled, SyncStore } from './SyncStore';
@@ -56,7 +55,7 @@ export function createIntake(store: Store, db: Database, cloud: SyncStore, { pla
       const { diary } = await state();
       const records: SyncRecord[] = [];
       for (const candidate of candidates.slice(start, start + BATCH)) {
-        const entry = readQuickly(candidate);
+        const entry = readRecord(candidate);
         eraseDue ||= !entry || callsForErasing(diary, entry);
         if (!entry) {
           if (skipped.size < SKIPPED_KEPT) skipped.add(skippedKey(candidate));

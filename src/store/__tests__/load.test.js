@@ -1,13 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
 import { bean, brew, entries, gear } from '../../__tests__/support/records';
 import { faults, query } from '../../__tests__/support/sqlite';
 import { tombstoneOf } from '../../domain/merge';
-import { readRecord } from '../../domain/records';
 import { openDatabase } from '../database';
 import { deleteAll, deleteBean, deleteBrew } from '../deleteCommands';
 import { cupsOfBean, findCup, ownVersion } from '../diary';
 import { DRAFTS_KEY } from '../drafts';
-import { intactRecords, readQuickly } from '../quickRead';
 import { loadFirstScreen, loadWholeDiary } from '../load';
 import { receive } from '../receive';
 import { amend, saveBean, saveBrew } from '../saveCommands';
@@ -124,38 +121,6 @@ test('a sound row in another spelling is still read', async () => {
     brewedAt: '2027-01-06T00:00:00.000Z',
     grind: null,
   });
-});
-
-const ODD_VALUES = [
-  ...[undefined, null, true, false, [], {}, '', '3', 'v60', -1, 0, 1, 2.5, 5, 6, 10, 100, 101, 2001, 86_401],
-  ...[30, 31, 200, 201, 10_001].flatMap((length) => [
-    'x'.repeat(length),
-    '☕'.repeat(length),
-    '🫘'.repeat(length),
-  ]),
-  ...['2024-02-29', '2023-02-29', '2023-04-31', '2023-12-31', '2023-13-01'].map(
-    (day) => `${day}T23:59:59.999Z`,
-  ),
-  ...['2023-01-01T24:00:00.000Z', '2023-01-01T00:00:00Z', '2023-01-01T09:00:00+09:00', '2023-01-01'],
-];
-
-test('the quick check of history takes exactly the rows that the schemas leave as they are', () => {
-  const [cup, link] = entries([brew(bag, { gear: [mill], notTasted: true })]);
-  const cases = [cup, link, deletion(cup), deletion(link)].flatMap(({ collection, record }) =>
-    [...Object.keys(record), 'afterWipe', 'joinedAt', 'beanId', 'laterField'].flatMap((field) =>
-      ODD_VALUES.map((value) => ({ collection, body: JSON.stringify({ ...record, [field]: value }) })),
-    ),
-  );
-  const disagreements = cases.filter(({ collection, body }) => {
-    const page = { rowCount: 1, [collection === 'brews' ? 'brews' : 'links']: body };
-    const record = JSON.parse(body);
-    const entry = readRecord({ collection, record });
-    return (
-      Boolean(intactRecords(page)) !== isDeepStrictEqual(entry?.record, record) ||
-      !isDeepStrictEqual(readQuickly({ collection, record }), entry)
-    );
-  });
-  expect(disagreements).toEqual([]);
 });
 
 test('drafts are there with the first screen', async () => {
