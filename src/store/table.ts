@@ -4,11 +4,8 @@
  * there are few of them and a save copies none of the years beneath.
  */
 export class Table<V> {
-  constructor(
-    /** Newest first. */
-    private readonly layers: readonly ReadonlyMap<string, V>[] = [],
-    readonly size = 0,
-  ) {}
+  /** `layers` run newest first. */
+  constructor(private readonly layers: readonly ReadonlyMap<string, V>[] = []) {}
 
   get(id: string): V | undefined {
     for (let depth = 0; depth < this.layers.length; depth++) {
@@ -27,11 +24,9 @@ export class Table<V> {
   /** Takes over `changes`, which the caller must not use again. */
   with(changes: Map<string, V>): Table<V> {
     if (changes.size === 0) return this;
-    let size = this.size;
-    changes.forEach((_, id) => this.get(id) === undefined && size++);
     const older = [...this.layers];
     while (older[0] && older[0].size <= changes.size * 2) absorb(changes, older.shift()!);
-    return new Table([changes, ...older], size);
+    return new Table([changes, ...older]);
   }
 }
 

@@ -49,7 +49,7 @@ test('any order of arrival gives the same timeline, newest first, with the right
       const cupsWith = (field, id) => expected.filter((cup) => cup.brew[field] === id);
       for (const diary of [atOnce, oneByOne, withHistory(written, read)]) {
         expect(diary.timeline).toEqual(expected);
-        expect(diary.records.brews.size).toBe(records.brews.values().length);
+        expect(diary.records.brews.values()).toHaveLength(records.brews.values().length);
         for (const n of [0, 1, 2, 3]) {
           expect(cupsOfBean(diary, `bag${n}`)).toEqual(cupsWith('beanId', `bag${n}`));
           expect(cupsOfRecipe(diary, `r${n}`)).toEqual(cupsWith('recipeId', `r${n}`));
