@@ -3,6 +3,8 @@ import { recordIn, recordsIn, type Database, type Row } from './database';
 import { revisionOf, type Diary } from './diary';
 import { DRAFTS_KEY, draftsStored, type Drafts } from './drafts';
 import { historyLoaded, rowsLoaded, type Command, type State, type UnreadableRow } from './state';
+import { createTurns } from './turns';
+import { whenIdle } from './whenIdle';
 
 /** SQLite reads this far ahead on its own thread. A save may have to wait behind as many pages. */
 const PAGES_AHEAD = 3;
@@ -25,22 +27,25 @@ export const loadFirstScreen =
     dispatch(draftsStored((drafts ?? {}) as Drafts));
   };
 
-/** Reads every brew and link on top of `diary`, a page at a time, so that taps get through. */
+/** Reads every brew and link on top of `diary`, one page in each idle moment, so that taps come first. */
 async function readHistory(db: Database, diary: Diary) {
   const revision = revisionOf(diary);
   const unreadable: UnreadableRow[] = [];
   const pageCount = await db.pageCount();
+  const oneAtATime = createTurns();
   let nextPage = 0;
 
   async function takePages() {
     while (nextPage < pageCount) {
       const page = nextPage++;
-      const records =
-        recordsIn(await db.historyPage(page)) ?? readRows(await db.historyRows(page), unreadable).records;
+      const rows = await db.historyPage(page);
+      await oneAtATime(whenIdle);
+      const records = recordsIn(rows) ?? readRows(await db.historyRows(page), unreadable).records;
       for (const { collection, record } of records) revision.take(collection, record);
     }
   }
   await Promise.all(Array.from({ length: PAGES_AHEAD }, takePages));
+  await whenIdle();
   return { history: revision.finish(), unreadable };
 }
 

@@ -32,6 +32,9 @@ Object.assign(NativeModules.RNCNetInfo, { configure() {}, getCurrentState: async
 
 TextInput.prototype.setSelection = jest.fn();
 
+// React Native's preset leaves this out. Tests hold back old cups with `faults.historyGate`.
+globalThis.requestIdleCallback = (callback) => void Promise.resolve().then(callback);
+
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) delete Intl[name];
 delete Array.prototype.toSorted;

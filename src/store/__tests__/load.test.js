@@ -75,6 +75,27 @@ test.each([
   expect([onDisk.length, store.getState().diary.timeline.length]).toEqual([cupsLeft, cupsLeft]);
 });
 
+test('old cups are taken in one page to an idle moment, and a save needs no such moment', async () => {
+  const store = await opened(entries([bag, mill, ...cupsOf(2500)]));
+  const waiting = [];
+  const idle = jest
+    .spyOn(globalThis, 'requestIdleCallback')
+    .mockImplementation((callback) => waiting.push(callback));
+  const settle = () => new Promise((resolve) => setTimeout(resolve));
+  void store.dispatch(loadWholeDiary());
+  await store.dispatch(amend('equipment', mill.record, { name: 'Saved meanwhile' }));
+
+  const asked = [];
+  for (await settle(); waiting.length > 0; await settle()) {
+    asked.push([waiting.length, store.getState().runtime.stage]);
+    waiting.shift()();
+  }
+  idle.mockRestore();
+  // Three pages, and then the timeline.
+  expect(asked).toEqual(Array(4).fill([1, 'shelf']));
+  expect(store.getState().diary.timeline).toHaveLength(2500);
+});
+
 test('a save made at the first screen knows the last wipe', async () => {
   const wipe = { ...bag.record, id: 'all', at: bag.record.updatedAt };
   const store = await opened([{ collection: 'wipes', record: wipe }]);
