@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -20,7 +21,12 @@ import { resume } from '../widgets/routes';
 
 /** Cups kept for later, and whatever else an editor held when the app was closed. */
 export function WaitingDrafts() {
-  const keys = useAppSelector((state) => Object.keys(state.drafts).reverse(), shallowEqual);
+  // The draft of an editor that covers this list gets no row while it is being typed.
+  const isCovered = !useIsFocused();
+  const keys = useAppSelector(
+    (state) => Object.keys(state.drafts).reverse(),
+    (shown, present) => isCovered || shallowEqual(shown, present),
+  );
   return keys.map((key) => <DraftRow key={key} draftKey={key} />);
 }
 

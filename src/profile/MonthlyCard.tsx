@@ -15,6 +15,9 @@ import { BAR_TEXT, Text } from '../ui/Text';
 import { color, radius, size, space } from '../ui/theme';
 import { basisOf } from '../widgets/TasteRadar';
 
+/** VoiceOver reads this many of the latest months from the chart. The arrows reach the rest. */
+const SPOKEN_MONTHS = 12;
+
 /** One attribute's line stands out at a time: six in one frame cannot be told apart over years. */
 export function MonthlyCard({ cups }: { cups: readonly Cup[] }) {
   const months = useMemo(() => tastedMonths(cups), [cups]);
@@ -32,7 +35,9 @@ export function MonthlyCard({ cups }: { cups: readonly Cup[] }) {
   const chosen = months.indexOf(shown);
   const choose = (index: number) => setWanted(months[index]?.month);
   const lineOf = (name: Attribute) => months.map(({ tally }) => meanOf(tally, name));
-  const inWords = months.map(({ month, tally }) => `${monthText(month)} ${meanText(tally, attribute)}`);
+  const inWords = months
+    .slice(-SPOKEN_MONTHS)
+    .map(({ month, tally }) => `${monthText(month)} ${meanText(tally, attribute)}`);
   return (
     <Card title={t('profile.monthly')} testID="monthly">
       <View style={layout.tight}>

@@ -6,12 +6,12 @@ import { useCupsOf, useRecipeWithGear } from '../store/hooks';
 import { Button } from '../ui/Button';
 import { BelowTheFold, Card, layout, Wrap } from '../ui/layout';
 import { List } from '../ui/List';
-import { Text } from '../ui/Text';
 import { cupSection } from '../widgets/CupRow';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
 import { brewThis, compare, revise } from '../widgets/routes';
 import { SetupCard } from '../widgets/SetupCard';
+import { StepsCard } from '../widgets/StepsCard';
 import { TasteCard } from '../widgets/TasteCard';
 import { StatusSelect } from './StatusSelect';
 import { VersionsCard } from './VersionsCard';
@@ -40,11 +40,7 @@ function RecipePage({ source }: { source: RecipeWithGear }) {
           style={layout.grow}
         />
       </Wrap>
-      {recipe.steps && (
-        <Card title={t('field.steps')}>
-          <Text selectable>{recipe.steps}</Text>
-        </Card>
-      )}
+      {recipe.steps && <StepsCard steps={recipe.steps} />}
       <VersionsCard recipe={recipe} />
       <BelowTheFold>
         <Card>

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { Icon, type IconName } from './Icon';
 import { Press } from './Press';
 import { color, growth, radius, shadow, size, space, type } from './theme';
@@ -24,7 +26,10 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, kind = 'primary', icon, inBar, style, ...rest }: Props) {
+/** Paper's button is slow to draw, so a new `onPress` alone does not draw it again. */
+export const Button = (props: Props) => <ButtonFace {...props} onPress={useLatestCallback(props.onPress)} />;
+
+const ButtonFace = memo(function ButtonFace({ label, kind = 'primary', icon, inBar, style, ...rest }: Props) {
   return (
     <PaperButton
       {...KINDS[kind]}
@@ -39,7 +44,7 @@ export function Button({ label, kind = 'primary', icon, inBar, style, ...rest }:
       {label}
     </PaperButton>
   );
-}
+});
 
 const ROUND = {
   primary: { ground: color.accent, tint: color.card },

@@ -8,7 +8,7 @@ import { space, type } from './theme';
 import { scrollToTop, useReveal } from './useReveal';
 
 /** Enough to fill a large phone. Under a tall header, rows start below the screen. */
-const FIRST_CELLS = { plain: 11, underHeader: 2 };
+const FIRST_CELLS = { plain: 10, underHeader: 2 };
 /** In screens: what is shown, and two more on either side. */
 const WINDOW = 5;
 /** A tap waits for the batch that is being drawn off screen. */

@@ -9,7 +9,7 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props) 
   return (
     <NativeText
       maxFontSizeMultiplier={LARGE.includes(variant) ? growth.figure : undefined}
-      style={[styles.base, variants[variant], tone && { color: color[tone] }, center && styles.center, style]}
+      style={[styles.base, variants[variant], tone && tones[tone], center && styles.center, style]}
       {...rest}
     />
   );
@@ -23,6 +23,9 @@ export const NAME_TEXT = { numberOfLines: 2, ellipsizeMode: 'middle' } as const;
 
 export const SectionTitle = (props: TextProps) => <Text variant="caps" role="heading" {...props} />;
 
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
+);
 const variants = StyleSheet.create(type);
 const styles = StyleSheet.create({
   base: { color: color.text, flexShrink: 1, minWidth: 0 },
