@@ -75,6 +75,16 @@ describe('records of one name are told apart', () => {
     ]);
   });
 
+  test('in a cup’s row, on a line that a long name cannot push out', async () => {
+    const bags = ['2026-03-01', '2026-04-01'].map((roastDate) =>
+      bean('Ridge', { roaster: 'Hill', roastDate }),
+    );
+    await seed(...bags, ...bags.map((bag) => brew(bag)));
+    await launch();
+    expect(screen.getAllByText('Ridge').map(({ props }) => props.numberOfLines)).toEqual([2, 2]);
+    ['1 March 2026', '1 April 2026'].forEach(sees);
+  });
+
   test('in chips and Compare', async () => {
     const kit = [gear('V60', 'dripper'), gear('V60', 'filter')];
     const [a, b] = kit.map((item) => recipe('Daily', { gear: [item] }));

@@ -40,11 +40,11 @@ export function BeanChoice({ sourceId = '', isSaved }: Props) {
   }, [beans, openedWith, field.value]);
 
   return (
-    <Field problems={[field.problem]}>
+    <Field problem={field.problem}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <Select
-            bare
+            caption="inside"
             label={t('field.bean')}
             options={options}
             value={field.value}

@@ -16,13 +16,13 @@ import { Card, layout, Wrap } from '../ui/layout';
 import { LinkRow } from '../ui/RowCard';
 import { Page } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useBeanLabel } from '../widgets/CupRow';
 import { DetailScreen, DetailTitle } from '../widgets/DetailScreen';
 import { Absent, useParams } from '../widgets/opening';
 import { addTasteScores, brewAgain, compare, openRecord, saveAsRecipe } from '../widgets/routes';
 import { ScoreTag } from '../widgets/ScoreTag';
 import { SetupCard } from '../widgets/SetupCard';
 import { TasteRadar } from '../widgets/TasteRadar';
+import { useBeanLabel } from './useBeanLabel';
 
 export function BrewDetail() {
   const cup = useCup(useParams().id);

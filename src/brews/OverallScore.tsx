@@ -14,7 +14,7 @@ export function OverallScore() {
   const { value, onChange, problem } = useField('overall');
   return (
     <Card compact>
-      <Field problems={[problem]}>
+      <Field problem={problem}>
         <Wrap style={styles.row}>
           <Text variant="label" aria-hidden style={layout.grow}>
             {t('field.overall')}

@@ -8,7 +8,8 @@ import type { SetupDraft } from '../domain/setupDraft';
 import { canUndo, withFill, withUndo } from '../domain/setupEdits';
 import { t } from '../i18n';
 import { useAppSelector, useAppStore } from '../store/hooks';
-import { findRecipeWithGear, selectRecipeChoices, selectUnitsAndGear } from '../store/selectors';
+import { selectRecipeChoices } from '../store/labels';
+import { findRecipeWithGear, selectUnitsAndGear } from '../store/selectors';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Select } from '../ui/Select';
@@ -36,7 +37,13 @@ export function RecipeChoice({ recipe, saved }: Props) {
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <Select bare label={t('field.recipe')} options={options} value={field.value} onChange={choose} />
+        <Select
+          caption="inside"
+          label={t('field.recipe')}
+          options={options}
+          value={field.value}
+          onChange={choose}
+        />
       </View>
       <FillAction onOffer={isAnother ? recipe : undefined} />
     </View>

@@ -12,8 +12,9 @@ import { ListHeading } from '../ui/List';
 import { Press } from '../ui/Press';
 import { BAR_TEXT, Text } from '../ui/Text';
 import { color, radius, size, space } from '../ui/theme';
-import { CupRow, useBeanLabel } from '../widgets/CupRow';
+import { CupRow } from '../widgets/CupRow';
 import { brewAgain } from '../widgets/routes';
+import { useBeanLabel } from './useBeanLabel';
 
 /** The last cup of each active bag, and the last of all. */
 function offersBrewAgain(diary: Diary, { id, beanId }: Brew) {

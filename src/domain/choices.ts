@@ -73,7 +73,7 @@ const roaster = (bean: Bean) => bean.roaster;
 const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);
 
 /** Years of bags share a few names, and a screen shows a few bags, so a name is worked out when it is asked for. */
-export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get' | 'has'> {
+export function beanLabels(beans: readonly Bean[]) {
   const byName = new Map<string, Bean[]>();
   const namesakesOf = new Map<string, Bean[]>();
   for (const bean of beans) {
@@ -82,15 +82,18 @@ export function beanLabels(beans: readonly Bean[]): Pick<Labels, 'get' | 'has'> 
     byName.set(bean.name.toLowerCase(), namesakes);
     namesakesOf.set(bean.id, namesakes);
   }
-  const labels = new Map<string, string>();
+  const entries = new Map<string, Labelled<Bean>>();
+  function entryOf(id: string) {
+    const namesakes = entries.has(id) ? undefined : namesakesOf.get(id);
+    const labelled = namesakes && withDetails(namesakes, ({ name }) => name, [roaster, roastDate]);
+    labelled?.forEach((entry) => entries.set(entry.item.id, entry));
+    return entries.get(id);
+  }
   return {
-    has: (id) => namesakesOf.has(id),
-    get(id) {
-      const namesakes = labels.has(id) ? undefined : namesakesOf.get(id);
-      if (namesakes)
-        toldApart(namesakes, [roaster, roastDate]).forEach((label, key) => labels.set(key, label));
-      return labels.get(id);
-    },
+    has: (id: string) => namesakesOf.has(id),
+    get: (id: string) => entryOf(id)?.label,
+    /** What the label adds to the name. */
+    detailsOf: (id: string) => entryOf(id)?.added || undefined,
   };
 }
 
@@ -100,15 +103,13 @@ export const recipeLabels = (recipes: readonly Recipe[]) =>
 export const gearLabels = (gear: readonly Gear[]) =>
   toldApart(gear, [(item) => t(`gearType.${item.type}`), (item) => item.model]);
 
-const optionsOf = (labels: Labels) => [...labels].map(([value, label]) => ({ value, label }));
+export const choicesOf = (labels: Labels) => [...labels].map(([value, label]) => ({ value, label }));
 
 /** Active bags, and the bag of the brew being edited even if it is finished. */
 export const beanChoices = (beans: readonly Bean[], keptIds: string[]) =>
-  optionsOf(
+  choicesOf(
     toldApart(
       beans.filter((bean) => !bean.finished || keptIds.includes(bean.id)),
       [roastDate, roaster],
     ),
   );
-
-export const recipeChoices = (recipes: readonly Recipe[]) => optionsOf(recipeLabels(recipes));

@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { counterpartOf } from '../domain/lineage';
 import { cupChoices, idOf, isCup, olderFirst, type Side } from '../domain/sides';
 import { t } from '../i18n';
 import { cupsOfBean } from '../store/diary';
 import { useAppSelector, useCup, useRecipeWithGear } from '../store/hooks';
-import { selectIsWhole, selectRecipeChoices, selectRecipes } from '../store/selectors';
+import { selectRecipeChoices } from '../store/labels';
+import { selectIsWhole, selectRecipes } from '../store/selectors';
 import { Button } from '../ui/Button';
-import { Card, layout } from '../ui/layout';
+import { Card } from '../ui/layout';
 import { Page, StackScreen } from '../ui/Screen';
 import { Select } from '../ui/Select';
-
 import { EmptyState, Loading } from '../ui/states';
 import { Text } from '../ui/Text';
-import { size } from '../ui/theme';
 import { useParams } from '../widgets/opening';
 import { addRecord, HOME } from '../widgets/routes';
 import { Comparison } from './Comparison';
@@ -79,21 +77,12 @@ function SidePicker({ label, side, other }: { label: string; side?: Side; other?
     return value ? choices : [{ value, label: t('compare.choose') }, ...choices];
   }, [cups, recipes, value, otherId]);
   return (
-    <View style={layout.row}>
-      <Text variant="label" aria-hidden style={styles.label}>
-        {label}
-      </Text>
-      <View style={layout.fill}>
-        <Select
-          bare
-          label={label}
-          value={value}
-          options={options}
-          onChange={(id) => router.setParams({ a: id, b: otherId || undefined })}
-        />
-      </View>
-    </View>
+    <Select
+      caption="inside"
+      label={label}
+      value={value}
+      options={options}
+      onChange={(id) => router.setParams({ a: id, b: otherId || undefined })}
+    />
   );
 }
-
-const styles = StyleSheet.create({ label: { minWidth: size.floating } });

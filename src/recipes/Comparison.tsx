@@ -131,7 +131,7 @@ function ColumnActions({ side }: { side: Side }) {
 
 const styles = StyleSheet.create({
   inset: { padding: space.sm },
-  name: { flexDirection: 'row', alignItems: 'center' },
+  name: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   figures: { alignItems: 'center', rowGap: 0 },
   actions: { gap: space.sm, justifyContent: 'flex-end' },
 });

@@ -41,7 +41,7 @@ export function Narrowing({ scope, onScope, beanId, onBean, cups }: Props) {
       </Column>
       <Column least={size.control - size.dot}>
         <View>
-          <Select bare label={t('field.bean')} value={beanId} options={beans} onChange={onBean} />
+          <Select caption="inside" label={t('field.bean')} value={beanId} options={beans} onChange={onBean} />
         </View>
       </Column>
     </Wrap>

@@ -36,7 +36,7 @@ export function DeleteAllCard() {
     <Card title={t('settings.startOver')}>
       {outcome && <Notice text={outcome} />}
       <Text variant="caption">{t(isLocal ? 'settings.deleteAllBodyLocal' : 'settings.deleteAllBody')}</Text>
-      <Field label={label} problems={needsCapitals ? [t('settings.deleteInCapitals')] : []}>
+      <Field label={label} problem={needsCapitals ? t('settings.deleteInCapitals') : undefined}>
         <Input label={label} autoCapitalize="characters" value={typed} onChangeText={setTyped} />
       </Field>
       <Button

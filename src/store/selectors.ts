@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { gearLabels, recipeChoices } from '../domain/choices';
+import { gearLabels } from '../domain/choices';
 import { rankCombinations } from '../domain/combinations';
 import type { Collection, Gear, Live, RecipeWithGear } from '../domain/records';
 import type { UnitsAndGear } from '../domain/setup';
@@ -8,9 +8,10 @@ import { GEAR_TYPES } from '../domain/vocabulary';
 import { find, gearIdsOf, liveIn, type Diary } from './diary';
 import type { State } from './state';
 
-// Keeping only the last result lets earlier versions of a large diary be collected.
 const select = createSelector.withTypes<State>();
-const LAST = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+/** Keeping only the last result lets earlier versions of a large diary be collected. */
+export const LAST = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 const newestFirst = (a: Live, b: Live) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
 
@@ -19,7 +20,6 @@ const listOf = <C extends Collection>(collection: C) =>
 
 export const selectBeans = listOf('beans');
 export const selectRecipes = listOf('recipes');
-export const selectRecipeChoices = select([selectRecipes], recipeChoices, LAST);
 
 /** By type, then in the order it was added. */
 export const selectGear = select(

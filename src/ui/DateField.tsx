@@ -17,7 +17,7 @@ export function DateField({ label, kind, value, onChange, problem }: DateFieldPr
     onChange(chosen);
   };
   return (
-    <Field label={label} problems={[problem]}>
+    <Field label={label} problem={problem}>
       <FieldButton
         label={label}
         text={value ? (isDay ? dayText : momentText)(value) : t('date.unset')}

@@ -39,7 +39,7 @@ export function DateField({ label, kind, value, onChange, problem }: DateFieldPr
   }
 
   return (
-    <Field label={label} problems={[problem]}>
+    <Field label={label} problem={problem}>
       <View style={[fieldStyles.box, !!problem && fieldStyles.invalid]}>
         <input
           ref={input}

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Press } from './Press';
@@ -9,19 +9,19 @@ import { color, radius, size, space, type } from './theme';
 /** The messages that a form shows, for the editor to scroll to. */
 export const ShownProblems = createContext<Set<View> | null>(null);
 
-type Props = { label?: string; problems?: (string | undefined)[]; children: ReactNode };
+type Props = { label?: string; problem?: string; style?: ViewStyle; children: ReactNode };
 
 /** A label, a control, and what is wrong with it. */
-export function Field({ label, problems = [], children }: Props) {
+export function Field({ label, problem, style, children }: Props) {
   return (
-    <View style={layout.tight}>
+    <View style={[layout.tight, style]}>
       {label && (
         <Text variant="small" aria-hidden>
           {label}
         </Text>
       )}
       {children}
-      {problems.map((problem) => problem && <Problem key={problem} text={problem} />)}
+      {problem && <Problem key={problem} text={problem} />}
     </View>
   );
 }
@@ -43,10 +43,17 @@ function Problem({ text }: { text: string }) {
   );
 }
 
-type ButtonProps = { label: string; text: string; unset: boolean; invalid: boolean; onPress: () => void };
+type ButtonProps = {
+  label: string;
+  text: string;
+  captioned?: boolean;
+  unset: boolean;
+  invalid: boolean;
+  onPress: () => void;
+};
 
 /** Looks like a field, and opens a sheet. */
-export function FieldButton({ label, text, unset, invalid, onPress }: ButtonProps) {
+export function FieldButton({ label, text, captioned, unset, invalid, onPress }: ButtonProps) {
   return (
     <Press
       aria-label={label}
@@ -54,9 +61,17 @@ export function FieldButton({ label, text, unset, invalid, onPress }: ButtonProp
       onPress={onPress}
       style={[fieldStyles.box, invalid && fieldStyles.invalid]}
     >
-      <Text variant="input" tone={unset ? 'secondary' : 'text'} {...NAME_TEXT} style={layout.fill}>
-        {text}
-      </Text>
+      <View style={layout.fill}>
+        {captioned && <Text variant="small">{label}</Text>}
+        <Text
+          variant="input"
+          tone={unset ? 'secondary' : 'text'}
+          {...NAME_TEXT}
+          numberOfLines={captioned ? 1 : 2}
+        >
+          {text}
+        </Text>
+      </View>
       <Icon name="down" side={size.smallIcon} tint={color.secondary} />
     </Press>
   );

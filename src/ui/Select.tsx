@@ -9,15 +9,16 @@ import { color, type } from './theme';
 const ONE_LINE = 32;
 
 export function Select<T extends string>(props: SelectProps<T>) {
-  const { label, value, options, onChange, problem, bare } = props;
+  const { label, value, options, onChange, problem, caption } = props;
   const [open, setOpen] = useState(false);
   // A wheel shows its first row for a value it does not have, so that row is what Done means.
   const shown = (wanted: T) => options.find((option) => option.value === wanted) ?? options[0];
   return (
-    <Field label={bare ? undefined : label} problems={[problem]}>
+    <Field label={caption ? undefined : label} problem={problem}>
       <FieldButton
         label={label}
         text={shown(value)?.label ?? ''}
+        captioned={caption === 'inside'}
         unset={!value}
         invalid={Boolean(problem)}
         onPress={() => setOpen(true)}

@@ -27,7 +27,7 @@ export function SettingRow({ label, hint, onHint, caption, problem, least = size
     </Text>
   );
   return (
-    <Field problems={[problem]}>
+    <Field problem={problem} style={styles.field}>
       <View style={styles.row}>
         <View style={[styles.side, { flexBasis: size.rowLabel * fontScale }]}>
           {hint ? (
@@ -51,7 +51,15 @@ export function SettingRow({ label, hint, onHint, caption, problem, least = size
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  // A message stands under the control, and not over the next row's label.
+  field: { alignItems: 'flex-end' },
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
   side: {
     // Most of the spare room, so that a hint fits on one line.
     flexGrow: 4,

@@ -46,4 +46,4 @@ export function TapShield() {
   return place && <View testID="tap-shield" collapsable={false} style={[SQUARE, place]} />;
 }
 
-const SQUARE = { position: 'absolute', width: 2 * REACH, height: 2 * REACH } as const;
+const SQUARE = { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' } as const;

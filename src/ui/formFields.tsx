@@ -25,7 +25,7 @@ export function formFields<Draft extends FieldValues>() {
   function FormInput({ name, ...input }: Named<InputProps>) {
     const { value, onChange, problem } = useField(name);
     return (
-      <Field label={input.label} problems={[problem]}>
+      <Field label={input.label} problem={problem}>
         <Input
           {...input}
           value={value}

@@ -11,8 +11,8 @@ export type SelectProps<T> = {
   options: readonly Option<T>[];
   onChange: (value: T) => void;
   problem?: string;
-  /** Draws no caption above the box. The label is still its accessible name. */
-  bare?: boolean;
+  /** Where the label is drawn: above the box unless this says otherwise. It is always the accessible name. */
+  caption?: 'inside' | 'none';
 };
 
 export type DateFieldProps = {

@@ -4,10 +4,10 @@ import { previousCup } from '../domain/bag';
 import { departureSummary } from '../domain/changeWording';
 import { momentText } from '../domain/dates';
 import { differsIn } from '../domain/differences';
-import type { Brew, Cup, RecipeWithGear } from '../domain/records';
+import type { Cup, RecipeWithGear } from '../domain/records';
 import { figuresOf, joined } from '../domain/wording';
 import { t } from '../i18n';
-import { cupsOfBean } from '../store/diary';
+import { cupsOfBean, find } from '../store/diary';
 import { useAppSelector } from '../store/hooks';
 import { selectBeanLabels, selectRecipeLabels } from '../store/labels';
 import { selectUnitsAndGear } from '../store/selectors';
@@ -22,9 +22,6 @@ import { METHOD_ICONS } from './methodIcons';
 import { openRecord } from './routes';
 import { ScoreTag } from './ScoreTag';
 
-export const useBeanLabel = ({ beanId }: Brew) =>
-  useAppSelector((state) => selectBeanLabels(state).get(beanId)) ?? t('brew.unknownBean');
-
 /** The page that a row is on. A row does not repeat what its page says. */
 type Place = { on: 'timeline' | 'bean' | 'gear' } | { on: 'recipe'; recipe: RecipeWithGear };
 
@@ -34,7 +31,10 @@ type Props = Place & { cup: Cup; footer?: ReactNode };
 export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
   const { brew } = cup;
   const units = useAppSelector((state) => state.units);
-  const beanLabel = useBeanLabel(brew);
+  const beanName = useAppSelector(({ diary }) => find(diary, 'beans', brew.beanId)?.name);
+  const whichBag = useAppSelector(
+    (state) => place.on !== 'bean' && selectBeanLabels(state).detailsOf(brew.beanId),
+  );
   const recipeLabel = useAppSelector((state) => selectRecipeLabels(state).get(brew.recipeId ?? ''));
   const previous = useAppSelector(({ diary }) => previousCup(cupsOfBean(diary, brew.beanId), brew));
   const departure = useAppSelector((state) =>
@@ -42,7 +42,7 @@ export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
   );
 
   const moment = momentText(brew.brewedAt);
-  const title = place.on === 'bean' ? moment : beanLabel;
+  const title = place.on === 'bean' ? moment : (beanName ?? t('brew.unknownBean'));
   const howMade = joined([place.on !== 'recipe' && recipeLabel, t(`method.${brew.method}`)]);
   const line = joined([howMade, (place.on === 'recipe' || place.on === 'gear') && moment]);
   const figures = figuresOf(brew, units).map(({ fields, text }) => ({
@@ -54,7 +54,14 @@ export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
   return (
     <View testID="brew-row" style={[layout.card, styles.card]}>
       <Press
-        aria-label={joined([title, line, departure, t('taste.stars', { score: brew.overall }), ...spoken])}
+        aria-label={joined([
+          title,
+          whichBag,
+          line,
+          departure,
+          t('taste.stars', { score: brew.overall }),
+          ...spoken,
+        ])}
         accessibilityHint={place.on === 'timeline' ? moment : undefined}
         onPress={() => openRecord('brews', brew.id)}
         style={styles.body}
@@ -62,7 +69,10 @@ export const CupRow = memo(function CupRow({ cup, footer, ...place }: Props) {
         <View style={layout.row}>
           <Tile icon={METHOD_ICONS[brew.method]} />
           <View style={layout.fill}>
-            <Text variant="title">{title}</Text>
+            <Text variant="title" {...NAME_TEXT}>
+              {title}
+            </Text>
+            {whichBag && <Text variant="fine">{whichBag}</Text>}
             <Text variant="caption" {...NAME_TEXT}>
               {line}
             </Text>

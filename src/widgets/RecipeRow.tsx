@@ -6,6 +6,7 @@ import { selectRecipeRowExtras } from '../store/labels';
 import { selectRecipeTallies } from '../store/selectors';
 import { section } from '../ui/List';
 import { RowCard } from '../ui/RowCard';
+import { METHOD_ICONS } from './methodIcons';
 import { AverageTag } from './ScoreTag';
 import { openRecord } from './routes';
 
@@ -14,6 +15,7 @@ function RecipeRow({ recipe }: { recipe: Recipe }) {
   const tally = useAppSelector((state) => selectRecipeTallies(state)?.get(recipe.id));
   return (
     <RowCard
+      icon={METHOD_ICONS[recipe.method]}
       title={recipe.name}
       lines={[joined([t(`method.${recipe.method}`), ratioText(recipe), t(`status.${recipe.status}`)]), extra]}
       trailing={<AverageTag tally={tally} />}

@@ -67,7 +67,7 @@ export const MethodRow = memo(function MethodRow({ value, ...row }: RowProps & {
     <SettingRow {...frameOf(row)}>
       <View style={layout.fill}>
         <Select
-          bare
+          caption="none"
           label={t('field.method')}
           value={value}
           options={METHOD_OPTIONS}
