@@ -25,8 +25,8 @@ test('a record is taken as it is only where respelling would neither refuse nor 
     recipe('Daily', { gear: [mill] }),
     brew(bag, { gear: [mill], notTasted: true }),
   ]);
-  const deleted = { collection: 'brews', record: tombstoneOf(bag.record) };
-  const cases = [...live, deleted].flatMap(({ collection, record }) =>
+  const deleted = live.map(({ collection, record }) => ({ collection, record: tombstoneOf(record) }));
+  const cases = [...live, ...deleted].flatMap(({ collection, record }) =>
     [...Object.keys(record), 'afterWipe', 'joinedAt', 'beanId', 'laterField'].flatMap((field) =>
       ODD_VALUES.map((value) => JSON.stringify({ collection, record: { ...record, [field]: value } })),
     ),
