@@ -82,7 +82,7 @@ describe('records of one name are told apart', () => {
     await seed(...bags, ...bags.map((bag) => brew(bag)));
     await launch();
     expect(screen.getAllByText('Ridge').map(({ props }) => props.numberOfLines)).toEqual([2, 2]);
-    ['1 March 2026', '1 April 2026'].forEach(sees);
+    ['roasted 1 March 2026', 'roasted 1 April 2026'].forEach(sees);
   });
 
   test('in chips and Compare', async () => {

@@ -1,6 +1,7 @@
 import { previousCup } from '../domain/bag';
 import { departureSummary, progressSummary } from '../domain/changeWording';
-import { dayText, momentText } from '../domain/dates';
+import { roastedText } from '../domain/choices';
+import { momentText } from '../domain/dates';
 import type { Cup } from '../domain/records';
 import { setupOf } from '../domain/setup';
 import { isTasted, tallyOf } from '../domain/statistics';
@@ -114,9 +115,7 @@ function Links({ cup }: { cup: Cup }) {
         <LinkRow
           icon="bean"
           title={bean.name}
-          lines={[
-            joined([bean.roaster, bean.roastDate && t('brew.roasted', { date: dayText(bean.roastDate) })]),
-          ]}
+          lines={[joined([bean.roaster, roastedText(bean)])]}
           onPress={() => openRecord('beans', bean.id)}
         />
       )}

@@ -72,6 +72,9 @@ export const gearRowExtras = (gear: readonly Gear[]) => extraLines(gear, (item) 
 const roaster = (bean: Bean) => bean.roaster;
 const roastDate = (bean: Bean) => bean.roastDate && dayText(bean.roastDate);
 
+/** Beside a cup, a bare date would be taken for the cup's own. */
+export const roastedText = (bean: Bean) => bean.roastDate && t('brew.roasted', { date: roastDate(bean) });
+
 /** Years of bags share a few names, and a screen shows a few bags, so a name is worked out when it is asked for. */
 export function beanLabels(beans: readonly Bean[]) {
   const byName = new Map<string, Bean[]>();
@@ -85,7 +88,7 @@ export function beanLabels(beans: readonly Bean[]) {
   const entries = new Map<string, Labelled<Bean>>();
   function entryOf(id: string) {
     const namesakes = entries.has(id) ? undefined : namesakesOf.get(id);
-    const labelled = namesakes && withDetails(namesakes, ({ name }) => name, [roaster, roastDate]);
+    const labelled = namesakes && withDetails(namesakes, ({ name }) => name, [roaster, roastedText]);
     labelled?.forEach((entry) => entries.set(entry.item.id, entry));
     return entries.get(id);
   }
